@@ -1,0 +1,34 @@
+// A zone west of UTC with daylight saving time exposes code that confuses local and UTC dates.
+process.env.TZ = 'America/New_York';
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/fastCheck.ts'],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    setupFiles: ['<rootDir>/test/setup/nativeLibraries.ts'],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // The first render in a test file also compiles the lazily loaded React Native modules.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
