@@ -22,7 +22,7 @@ export interface Country {
   name: string;
   /** Other current names, accepted as typed answers and by search. */
   alternativeNames: string[];
-  /** Former names of the country or its capital, accepted by search only. */
+  /** Former names and capitals, and parts such as "England"; accepted by search only. */
   formerNames: string[];
   /** Whether `name` takes "the" inside a sentence, as in "the Netherlands". */
   hasDefiniteArticle: boolean;
@@ -45,6 +45,7 @@ export interface Country {
   languages: string[];
   currency: string;
   neighborIds: string[];
+  /** Key of the flag's artwork in `src/data/flags.ts`: the lowercase ISO 3166-1 alpha-2 code. */
   flagAsset: string;
   /** Colors and design for screen readers; never names the country. */
   flagDescription: string;
@@ -54,6 +55,15 @@ export interface Country {
   bbox: BoundingBox;
   /** Whether the atlas entry is open without Pro. */
   free: boolean;
+}
+
+export type CountryGeometry = Pick<Country, 'shapePath' | 'bbox' | 'capitalPoint' | 'neighborIds'>;
+
+export type CountryFacts = Omit<Country, keyof CountryGeometry>;
+
+export interface Region {
+  name: string;
+  continent: Continent;
 }
 
 export interface StoryEntry {

@@ -1,0 +1,3 @@
+import { generateFacts } from './facts/generateFacts';
+
+generateFacts();
