@@ -1,0 +1,53 @@
+import type { BoundingBox } from '@/src/types/country';
+
+import { projectPoint, worldProjection } from './project';
+
+/** Degrees; `west` and `east` apply at the middle latitude. */
+type Extent = [west: number, south: number, east: number, north: number];
+
+/** Set explicitly, because overseas parts and Siberia would stretch a computed frame. */
+const FRAME_EXTENTS: Record<string, Extent> = {
+  Africa: [-28, -37, 63, 39],
+  Asia: [27, -12, 140, 56],
+  Europe: [-22, 33, 44, 72],
+  'North America': [-122, 5, -60, 66],
+  Oceania: [116, -48, 191, 15],
+  'South America': [-86, -57, -32, 14],
+
+  'Eastern Africa': [19, -28, 62, 19],
+  'Middle Africa': [1, -19, 33, 25],
+  'Northern Africa': [-15, 7, 40, 39],
+  'Southern Africa': [9, -36, 36, -16],
+  'Western Africa': [-28, 2, 18, 28],
+  'Central Asia': [45, 34, 88, 56],
+  'Eastern Asia': [76, 17, 143, 55],
+  'Southeast Asia': [88, -12, 142, 29],
+  'Southern Asia': [42, -1, 97, 41],
+  'Western Asia': [24, 11, 63, 45],
+  'Eastern Europe': [10, 40, 48, 61],
+  'Northern Europe': [-25, 49, 34, 72],
+  'Southern Europe': [-12, 33, 30, 48],
+  'Western Europe': [-6, 41, 18, 56],
+  Caribbean: [-85, 9, -58, 28],
+  'North and Central America': [-122, 5, -62, 62],
+  'Australasia and Polynesia': [116, -48, 191, -5],
+  Melanesia: [139, -23, 183, 1],
+  Micronesia: [130, -9, 180, 15],
+};
+
+function projectExtent([west, south, east, north]: Extent): BoundingBox {
+  const middleLatitude = (south + north) / 2;
+  return [
+    Math.round(projectPoint(worldProjection, [west, middleLatitude]).x),
+    Math.round(projectPoint(worldProjection, [west, north]).y),
+    Math.round(projectPoint(worldProjection, [east, middleLatitude]).x),
+    Math.round(projectPoint(worldProjection, [east, south]).y),
+  ];
+}
+
+/** Returns the opening view of each continent and region, in world map coordinates. */
+export function createFrames(): Record<string, BoundingBox> {
+  return Object.fromEntries(
+    Object.entries(FRAME_EXTENTS).map(([name, extent]) => [name, projectExtent(extent)]),
+  );
+}

@@ -1,0 +1,53 @@
+import { geoAzimuthalEqualArea } from 'd3-geo';
+
+import { expandBounds, getBounds } from '@/src/features/map/bounds';
+import { getOutlineExtent } from '@/src/features/map/outlineFrame';
+import { formatPath } from '@/src/features/map/rings';
+import type { LonLat, Outline } from '@/src/types/map';
+
+import { EARTH_RADIUS_KM, getLandMasses, selectMainTerritory } from './landMasses';
+import { projectPoint, projectRings } from './project';
+import { simplifyAtlas } from './simplify';
+import type { Atlas } from './sources';
+
+/** The main territory is fitted into this size, in outline units of about half a screen point. */
+const TERRITORY_SIZE: [number, number] = [600, 400];
+const COUNTRY_TOLERANCE = 1.6;
+const SURROUNDING_TOLERANCE = 3.5;
+
+/** Keeps the strokes of clipped edges out of view. */
+const CLIP_MARGIN = 4;
+
+/** Projects country `id` and the land around it with `capital` as the projection center. */
+export function createOutline(atlas: Atlas, id: string, capital: LonLat): Outline {
+  const mainTerritory = selectMainTerritory(id, getLandMasses(atlas, id), capital);
+  const projection = geoAzimuthalEqualArea()
+    .rotate([-capital[0], -capital[1]])
+    .clipAngle(90)
+    .precision(0)
+    .fitSize(TERRITORY_SIZE, { type: 'GeometryCollection', geometries: mainTerritory });
+  const mainBounds = getBounds(projectRings(projection, mainTerritory).flat());
+
+  const [minX, minY, maxX, maxY] = expandBounds(getOutlineExtent(mainBounds), CLIP_MARGIN);
+  projection.clipExtent([
+    [minX, minY],
+    [maxX, maxY],
+  ]);
+  const kmPerUnit = EARTH_RADIUS_KM / projection.scale();
+  const simplified = simplifyAtlas(
+    atlas,
+    (shapeId) => kmPerUnit * (shapeId === id ? COUNTRY_TOLERANCE : SURROUNDING_TOLERANCE),
+  );
+  const createPath = (shapeId: string): string =>
+    formatPath(projectRings(projection, getLandMasses(simplified, shapeId)));
+
+  return {
+    countryPath: createPath(id),
+    surroundingPath: [...atlas.shapes.keys()]
+      .filter((shapeId) => shapeId !== id)
+      .map(createPath)
+      .join(''),
+    mainBounds,
+    capitalPoint: projectPoint(projection, capital),
+  };
+}

@@ -1,0 +1,45 @@
+import { geoCentroid } from 'd3-geo';
+import type { Polygon } from 'geojson';
+import polylabel from 'polylabel';
+
+import { getBounds } from '@/src/features/map/bounds';
+import { isInsideRing } from '@/src/features/map/rings';
+import type { Anchor, LonLat, Territory } from '@/src/types/map';
+
+import { findNearestLandMass, getAreaKm2, selectMainTerritory } from './landMasses';
+import { projectPoint, projectRings, roundToTenth, worldProjection } from './project';
+
+const TINY_AREA_KM2 = 30_000;
+const POLYLABEL_PRECISION = 0.05;
+
+/** One island of each main group of a scattered archipelago; the capital's comes first. */
+const ISLAND_GROUPS: Record<string, Record<string, LonLat>> = {
+  FSM: { Pohnpei: [158.2, 6.9], Chuuk: [151.8, 7.4], Yap: [138.1, 9.5] },
+  KIR: { Tarawa: [173, 1.4], Kanton: [-171.7, -2.8], Kiritimati: [-157.4, 1.9] },
+};
+
+/** Returns the centroid of `landMass`, or its innermost point when the centroid is outside. */
+function createAnchor(landMass: Polygon): Anchor {
+  const rings = projectRings(worldProjection, [landMass]);
+  const centroid = projectPoint(worldProjection, geoCentroid(landMass));
+  const isCentroidOnLand = rings.filter((ring) => isInsideRing(ring, centroid)).length === 1;
+  const innermost = polylabel(
+    rings.map((ring) => ring.map(({ x, y }) => [x, y])),
+    POLYLABEL_PRECISION,
+  );
+  const { x, y } = isCentroidOnLand ? centroid : { x: innermost[0], y: innermost[1] };
+  return { x: roundToTenth(x), y: roundToTenth(y), landRadius: roundToTenth(innermost.distance) };
+}
+
+export function createTerritory(id: string, landMasses: Polygon[], capital: LonLat): Territory {
+  const mainTerritory = selectMainTerritory(id, landMasses, capital);
+  const anchorLandMasses =
+    id in ISLAND_GROUPS
+      ? Object.values(ISLAND_GROUPS[id]).map((island) => findNearestLandMass(landMasses, island))
+      : [mainTerritory[0]];
+  return {
+    isTiny: getAreaKm2(landMasses[0]) < TINY_AREA_KM2,
+    mainBounds: getBounds(projectRings(worldProjection, mainTerritory).flat()),
+    anchors: anchorLandMasses.map(createAnchor),
+  };
+}
