@@ -13,7 +13,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
-    setupFiles: ['<rootDir>/test/setup/nativeLibraries.ts'],
+    setupFiles: ['<rootDir>/test/setup/nativeLibraries.ts', '<rootDir>/src/i18n/i18n.ts'],
   };
 }
 

@@ -1,0 +1,24 @@
+import { defineStyles } from '@/src/theme/defineStyles';
+
+export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    maxWidth: size.oneColumnWidth + 2 * spacing.xl,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  wideColumn: { maxWidth: size.twoColumnWidth + 2 * spacing.xl },
+  header: { paddingVertical: spacing.sm },
+  content: { flexGrow: 1, paddingBottom: spacing.md },
+  fixedContent: { flexShrink: 1, flexBasis: 0 },
+  // With large text the footer scrolls instead of covering the content.
+  bottom: { maxHeight: '50%' },
+  sheet: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  footer: { paddingVertical: spacing.md },
+}));

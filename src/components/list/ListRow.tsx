@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { AppPressable } from '@/src/components/button/AppPressable';
+import { Icon, type IconName } from '@/src/components/icon/Icon';
+import { AppText } from '@/src/components/text/AppText';
+import { DISABLED_OPACITY, size, spacing } from '@/src/theme/tokens';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Shown before the text, such as a flag. */
+  left?: ReactNode;
+  /** The current value of a setting. */
+  value?: string;
+  /** Replaces the chevron of a pressable row. */
+  right?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+/** Has no horizontal padding of its own: place it in a `Card`. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  left,
+  value,
+  right,
+  destructive = false,
+  disabled = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const titleColor = destructive ? 'textError' : 'textHeading';
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={titleColor} />}
+      {left}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+      </View>
+      {value !== undefined && (
+        <AppText color="textMuted" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {right ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+    </>
+  );
+
+  return onPress ? (
+    <AppPressable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.row, disabled && styles.disabled]}
+      {...accessibilityProps}
+    >
+      {content}
+    </AppPressable>
+  ) : (
+    <View style={styles.row} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '45%' },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/src/theme/tokens';
+
+import { Chip } from './Chip';
+import type { SingleSelectProps } from './types';
+
+interface ChipGroupProps<Value> extends SingleSelectProps<Value> {
+  /** Scrolls one row sideways instead of wrapping. */
+  horizontal?: boolean;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  horizontal = false,
+}: ChipGroupProps<Value>): ReactElement {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.row, !horizontal && styles.wrapping]}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+
+  return horizontal ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+});

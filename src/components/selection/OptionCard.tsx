@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppPressable } from '@/src/components/button/AppPressable';
+import { Icon, type IconName } from '@/src/components/icon/Icon';
+import { IconTile } from '@/src/components/icon/IconTile';
+import { AppText } from '@/src/components/text/AppText';
+import { defineStyles } from '@/src/theme/defineStyles';
+
+interface OptionCardProps {
+  title: string;
+  /** Stays legible while the card is disabled, so it can give the reason. */
+  subtitle?: string;
+  icon?: IconName;
+  /** Shown before the radio mark, such as a price. */
+  right?: ReactNode;
+  selected: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function OptionCard({
+  title,
+  subtitle,
+  icon,
+  right,
+  selected,
+  disabled = false,
+  onPress,
+}: OptionCardProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <AppPressable
+      role="radio"
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.card, selected && styles.selected]}
+    >
+      {icon && <IconTile icon={icon} tone={disabled ? 'muted' : 'primary'} />}
+      <View style={styles.text}>
+        <AppText variant="cardTitle" color={disabled ? 'textMuted' : 'textHeading'}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+      </View>
+      {right}
+      <Icon
+        name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={disabled ? 'border' : 'textHeading'}
+      />
+    </AppPressable>
+  );
+}
+
+const useStyles = defineStyles(({ colors, radius, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 3,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.indicator },
+  text: { flex: 1 },
+}));

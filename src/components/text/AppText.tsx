@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import type { TextColorToken } from '@/src/theme/palettes';
+import { useTheme } from '@/src/theme/ThemeProvider';
+import type { TextVariant } from '@/src/theme/tokens';
+
+const DEFAULT_COLORS: Record<TextVariant, TextColorToken> = {
+  title: 'textHeading',
+  heading: 'textHeading',
+  cardTitle: 'textHeading',
+  body: 'textBody',
+  bodyStrong: 'textHeading',
+  caption: 'textMuted',
+  captionStrong: 'textHeading',
+  label: 'textMuted',
+  button: 'textHeading',
+};
+
+// As in the platforms' own type scales, text that is already large grows less.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.6 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColorToken;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = DEFAULT_COLORS[variant],
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors, typography } = useTheme();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
