@@ -1,0 +1,3 @@
+export interface Haptics {
+  playAnswerFeedback(correct: boolean): void;
+}
