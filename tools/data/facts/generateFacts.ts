@@ -74,7 +74,7 @@ function createCountryFacts(alpha2Code: string): CountryFacts {
     languages: getLanguages(id, alpha2Code),
     currency: getCurrencyName(source.currency[0]),
     flagAsset: alpha2Code.toLowerCase(),
-    flagDescription: FLAG_DESCRIPTIONS[id] ?? 'A flag',
+    flagDescription: FLAG_DESCRIPTIONS[id],
     flagNote: FLAG_NOTES[id] ?? null,
     free: FREE_IDS.includes(id),
   };
