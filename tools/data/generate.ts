@@ -1,6 +1,8 @@
 import { generateFacts } from './facts/generateFacts';
 import { generateFlags } from './flags/generateFlags';
+import { generateGeometry } from './geometry/generateGeometry';
 
 // The other steps read the countries.json that generateFacts writes.
 generateFacts();
+generateGeometry();
 await generateFlags();
