@@ -1,11 +1,19 @@
 import type { Random } from '@/src/features/random/random';
 
+import type { AccountApi } from './accountApi';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Network } from './network';
+import type { TokenStore } from './tokenStore';
 
 /** Everything outside the app's own code. An entry point passes these to `<App>`. */
 export interface Services {
   clock: Clock;
   random: Random;
   keyValueStorage: KeyValueStorage;
+  billing: Billing;
+  accountApi: AccountApi;
+  tokenStore: TokenStore;
+  network: Network;
 }
