@@ -24,6 +24,7 @@ export function removeSpaces(text: string): string {
 /** Returns the normalized forms of `name`: with "saint" and "st", and without "and" and "the". */
 export function getSpellings(name: string): string[] {
   const fullForm = normalizeName(name).replace(/^st /, 'saint ');
-  const forms = [fullForm, fullForm.replace(/ (?:and|the)(?= )/g, '')];
+  const withoutArticle = fullForm.replace(' the ', ' ');
+  const forms = [fullForm, withoutArticle, withoutArticle.replace(' and ', ' ')];
   return [...new Set(forms.flatMap((form) => [form, form.replace(/^saint /, 'st ')]))];
 }
