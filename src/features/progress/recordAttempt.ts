@@ -1,0 +1,72 @@
+import { formatLocalDate } from '@/src/features/calendar/localDate';
+import { countCoachingAnswer } from '@/src/features/coaching/coachingUsage';
+import { addDailyAnswer } from '@/src/features/daily/dailyResults';
+import { updateMixUps } from '@/src/features/quiz/mixUps';
+import { getOrCreateItem } from '@/src/features/review/reviewQueue';
+import { applyAnswer } from '@/src/features/review/scheduler';
+import { upsertItems } from '@/src/features/review/topics';
+import type { Progress } from '@/src/types/progress';
+import type { Attempt } from '@/src/types/quiz';
+import type { Answer, Session } from '@/src/types/session';
+
+const MAX_ACTIVITY_DATE_COUNT = 366;
+
+/** Applies one attempt of the active session to every part of the progress that it affects. */
+export function recordAttempt(progress: Progress, attempt: Attempt, now: Date): Progress {
+  const session = progress.activeSession;
+  if (!session) throw new Error('recordAttempt requires progress.activeSession, received null');
+
+  const answer = createAnswer(session.id, attempt);
+  const logged: Progress = {
+    ...progress,
+    activeSession: { ...session, answers: [...session.answers, answer] },
+    activity: countActivity(progress.activity, formatLocalDate(now)),
+  };
+  // Placement changes review items when its round ends.
+  if (session.mode === 'placement') return logged;
+
+  const item = applyAnswer(getOrCreateItem(progress.items, answer, now), answer.correct, now);
+  const reviewed: Progress = {
+    ...logged,
+    items: upsertItems(progress.items, [item]),
+    mixUps: updateMixUps(progress.mixUps, attempt),
+  };
+  return answer.isRetry ? reviewed : countFirstAttempt(reviewed, session, answer.correct, now);
+}
+
+function createAnswer(sessionId: string, attempt: Attempt): Answer {
+  const { question, response, chosenId, correct, ms } = attempt;
+  return {
+    sessionId,
+    countryId: question.countryId,
+    skill: question.skill,
+    chosen: response.type === 'text' ? response.text : (chosenId ?? ''),
+    correct,
+    ms,
+    isRetry: question.retryCount > 0,
+  };
+}
+
+function countActivity(activity: Progress['activity'], date: string): Progress['activity'] {
+  if (date in activity) return { ...activity, [date]: activity[date] + 1 };
+  const recentEntries = Object.entries(activity).slice(1 - MAX_ACTIVITY_DATE_COUNT);
+  return { ...Object.fromEntries(recentEntries), [date]: 1 };
+}
+
+function countFirstAttempt(
+  progress: Progress,
+  session: Session,
+  correct: boolean,
+  now: Date,
+): Progress {
+  const { totals, dailyResults, coachingUsage } = progress;
+  const { mode, scope } = session;
+  const { score, total } = totals[mode] ?? { score: 0, total: 0 };
+  return {
+    ...progress,
+    totals: { ...totals, [mode]: { score: score + Number(correct), total: total + 1 } },
+    dailyResults: mode === 'daily' ? addDailyAnswer(dailyResults, scope, correct) : dailyResults,
+    coachingUsage:
+      mode === 'coaching' ? countCoachingAnswer(coachingUsage, session, now) : coachingUsage,
+  };
+}
