@@ -1,0 +1,29 @@
+import * as v from 'valibot';
+
+import { isCountryId } from '@/src/data/countries';
+import { isLocalDate } from '@/src/features/calendar/localDate';
+import { SKILLS } from '@/src/types/review';
+
+// Each is one check rather than a pipe, because launch runs them for every field of 788 items.
+
+export const countSchema = v.custom<number>(
+  (input) => Number.isSafeInteger(input) && Number(input) >= 0,
+  'Expected a non-negative integer',
+);
+
+export const dateTimeSchema = v.custom<string>(
+  (input) => typeof input === 'string' && input.length === 24 && !Number.isNaN(Date.parse(input)),
+  'Expected a datetime as YYYY-MM-DDTHH:mm:ss.sssZ',
+);
+
+export const localDateSchema = v.custom<string>(
+  (input) => typeof input === 'string' && isLocalDate(input),
+  'Expected a date as YYYY-MM-DD',
+);
+
+export const countryIdSchema = v.custom<string>(
+  (input) => typeof input === 'string' && isCountryId(input),
+  'Expected a country id',
+);
+
+export const topicEntries = { countryId: countryIdSchema, skill: v.picklist(SKILLS) };
