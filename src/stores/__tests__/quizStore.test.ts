@@ -1,0 +1,123 @@
+import { createDailyQuestions } from '@/src/features/daily/dailyQuiz';
+import { launchStores } from '@/test/helpers/stores';
+
+const COACHING = { mode: 'coaching' };
+const DAILY = { mode: 'daily' };
+const repeatResult = (correct, count) => Array(count).fill(correct);
+
+let app;
+beforeEach(async () => {
+  app = await launchStores();
+});
+
+describe('answering', () => {
+  it('records one answer for two responses to one question', () => {
+    app.getQuiz().startSession(COACHING);
+    app.submitAnswer(true);
+    app.submitAnswer(false);
+    expect(app.getProgress().activeSession.answers).toHaveLength(1);
+  });
+
+  it('advances once for two calls of showNextQuestion', async () => {
+    await app.playSession(COACHING, [true]);
+    app.getQuiz().showNextQuestion();
+    expect(app.getQuiz().run.questionIndex).toBe(1);
+  });
+
+  it('records the response time', () => {
+    app.getQuiz().startSession(COACHING);
+    app.clock.advance({ seconds: 4 });
+    app.submitAnswer(true);
+    expect(app.getProgress().activeSession.answers[0].ms).toBe(4000);
+  });
+
+  it('does not continue the streak when the session is left', async () => {
+    await app.playSession(COACHING, [true]);
+    app.getQuiz().leaveSession();
+    expect(app.getProgress().streak.currentStreak).toBe(0);
+  });
+});
+
+describe('a missed question', () => {
+  it('returns after 3 others', async () => {
+    await app.playSession(COACHING, [false, true, true, true]);
+    expect(app.getQuestion().countryId).toBe(app.getQuiz().run.questions[0].countryId);
+  });
+
+  it('returns at most twice', async () => {
+    await app.playSession(COACHING, [...repeatResult(true, 9), false, false, false]);
+    expect(app.getQuiz().summary.session.answers).toHaveLength(12);
+  });
+
+  it('counts once in the score', async () => {
+    await app.playSession(COACHING, [false, ...repeatResult(true, 10)]);
+    expect(app.getQuiz().summary).toMatchObject({ score: 9, total: 10 });
+  });
+
+  it('does not change the totals in Review misses', async () => {
+    await app.playSession(COACHING, [false, ...repeatResult(true, 10)]);
+    await app.playSession({ mode: 'misses', questions: app.getQuiz().summary.missedQuestions }, [
+      true,
+    ]);
+    expect(app.getProgress().totals).toEqual({ coaching: { score: 9, total: 10 } });
+  });
+});
+
+describe('coaching usage', () => {
+  it('is unchanged by a session without answers', () => {
+    app.getQuiz().startSession(COACHING);
+    app.getQuiz().leaveSession();
+    expect(app.getProgress().coachingUsage).toBeNull();
+  });
+
+  it('counts an interrupted session and its remainder as one', async () => {
+    await app.playSession(COACHING, repeatResult(true, 3));
+    app.getQuiz().leaveSession();
+    await app.playSession(COACHING, repeatResult(true, 7));
+    expect(app.getProgress().coachingUsage).toEqual({
+      date: '2027-01-08',
+      coachingUsedToday: 1,
+      remainingCount: 0,
+    });
+  });
+
+  it('belongs to the date of the first answer', async () => {
+    await app.playSession(COACHING, [true]);
+    app.clock.advance({ days: 1 });
+    await app.answerQuestions([true]);
+    expect(app.getProgress().coachingUsage.date).toBe('2027-01-08');
+  });
+});
+
+describe('the daily quiz', () => {
+  it('has no retries', async () => {
+    await app.playSession(DAILY, repeatResult(false, 10));
+    expect(app.getQuiz().summary).toMatchObject({ score: 0, total: 10 });
+  });
+
+  it('continues at the first unanswered question after a relaunch', async () => {
+    await app.playSession(DAILY, [true, false]);
+    const relaunched = await launchStores(app.storage.values);
+    relaunched.getQuiz().startSession(DAILY);
+    expect(relaunched.getQuestion()).toEqual(createDailyQuestions('2027-01-08')[2]);
+  });
+
+  it('scores both parts of an interrupted quiz', async () => {
+    await app.playSession(DAILY, [true, false]);
+    app.getQuiz().leaveSession();
+    await app.playSession(DAILY, repeatResult(true, 8));
+    expect(app.getQuiz().summary).toMatchObject({ score: 9, total: 10 });
+  });
+
+  it('stores the result under the date on which it started', async () => {
+    await app.playSession(DAILY, [true]);
+    app.clock.advance({ days: 1 });
+    await app.answerQuestions(repeatResult(true, 9));
+    expect(app.getProgress().dailyResults).toMatchObject([{ date: '2027-01-08', score: 10 }]);
+  });
+
+  it('does not start twice on one date', async () => {
+    await app.playSession(DAILY);
+    expect(app.getQuiz().startSession(DAILY)).toBe(false);
+  });
+});

@@ -1,0 +1,63 @@
+import { getRemainingMs } from '@/src/features/timed/timer';
+import { launchStores } from '@/test/helpers/stores';
+
+const TIMED = { mode: 'timed', scope: { type: 'continent', name: 'Asia' } };
+
+let app;
+beforeEach(async () => {
+  app = await launchStores();
+  app.getQuiz().startSession(TIMED);
+});
+
+function passSeconds(seconds) {
+  app.clock.advance({ seconds });
+  app.getQuiz().checkDeadline();
+}
+
+describe('a timed session', () => {
+  it('is still running at 59 s', () => {
+    passSeconds(59);
+    expect(app.getQuiz().summary).toBeNull();
+  });
+
+  it('ends at 60 s with the number of correct answers', async () => {
+    await app.answerQuestions([true, true]);
+    passSeconds(60);
+    expect(app.getQuiz().summary.score).toBe(2);
+  });
+
+  it('ends when a penalty uses up the remaining time', () => {
+    passSeconds(58);
+    app.submitAnswer(false);
+    expect(app.getQuiz().summary).toMatchObject({ score: 0, total: 1 });
+  });
+
+  it('ignores an answer after the deadline', () => {
+    app.clock.advance({ seconds: 61 });
+    app.submitAnswer(true);
+    expect(app.getQuiz().summary.total).toBe(0);
+  });
+
+  it('loses no time while paused', () => {
+    passSeconds(10);
+    app.getQuiz().pauseCountdown();
+    passSeconds(600);
+    app.getQuiz().resumeCountdown();
+    expect(getRemainingMs(app.getQuiz().run.timer, app.clock.getNow())).toBe(50_000);
+  });
+
+  it('resumes with a new question', () => {
+    const { countryId } = app.getQuestion();
+    app.getQuiz().pauseCountdown();
+    app.getQuiz().resumeCountdown();
+    expect(app.getQuestion().countryId).not.toBe(countryId);
+  });
+
+  it('keeps the best score of its scope after a lower one', async () => {
+    await app.answerQuestions([true, true]);
+    passSeconds(60);
+    await app.playSession(TIMED, [true]);
+    passSeconds(60);
+    expect(app.getProgress().timedBests).toEqual({ 'continent:Asia': 2 });
+  });
+});
