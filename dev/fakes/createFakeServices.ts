@@ -4,8 +4,11 @@ import type { Services } from '@/src/services/services';
 import { createFakeAccountApi, type FakeAccountApi } from './createFakeAccountApi';
 import { createFakeBilling, type FakeBilling } from './createFakeBilling';
 import { createFakeClock, type FakeClock } from './createFakeClock';
+import { createFakeHaptics, type FakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
+import { createFakeReminders, type FakeReminders } from './createFakeReminders';
+import { createFakeTextSharing, type FakeTextSharing } from './createFakeTextSharing';
 import { createFakeTokenStore } from './createFakeTokenStore';
 
 export interface FakeServices extends Services {
@@ -14,6 +17,9 @@ export interface FakeServices extends Services {
   billing: FakeBilling;
   accountApi: FakeAccountApi;
   network: FakeNetwork;
+  haptics: FakeHaptics;
+  reminders: FakeReminders;
+  textSharing: FakeTextSharing;
 }
 
 export function createFakeServices(clock: FakeClock = createFakeClock()): FakeServices {
@@ -25,5 +31,9 @@ export function createFakeServices(clock: FakeClock = createFakeClock()): FakeSe
     accountApi: createFakeAccountApi(clock),
     tokenStore: createFakeTokenStore(),
     network: createFakeNetwork(),
+    haptics: createFakeHaptics(),
+    reminders: createFakeReminders(),
+    textSharing: createFakeTextSharing(),
+    DateTimePicker: () => null,
   };
 }

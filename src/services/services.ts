@@ -3,8 +3,12 @@ import type { Random } from '@/src/features/random/random';
 import type { AccountApi } from './accountApi';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
+import type { DateTimePicker } from './dateTimePicker';
+import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
+import type { Reminders } from './reminders';
+import type { TextSharing } from './textSharing';
 import type { TokenStore } from './tokenStore';
 
 /** Everything outside the app's own code. An entry point passes these to `<App>`. */
@@ -16,4 +20,8 @@ export interface Services {
   accountApi: AccountApi;
   tokenStore: TokenStore;
   network: Network;
+  haptics: Haptics;
+  reminders: Reminders;
+  textSharing: TextSharing;
+  DateTimePicker: DateTimePicker;
 }
