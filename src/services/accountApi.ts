@@ -23,7 +23,7 @@ export const SERVER_ERROR_CODES = [
 ] as const;
 
 /** `unavailable` covers a timeout, a network error, a 5xx status and a malformed response. */
-export type AccountErrorCode = (typeof SERVER_ERROR_CODES)[number] | 'unavailable';
+export type AccountErrorCode = (typeof SERVER_ERROR_CODES)[number] | 'offline' | 'unavailable';
 
 /** `message` is logged, so it must not contain a token, a sign-in code or an email address. */
 export class AccountApiError extends Error {

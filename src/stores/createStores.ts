@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '@/src/services/services';
 import { createRecordStorage } from '@/src/storage/recordStorage';
 
+import { createAccountStore, type AccountState } from './accountStore';
 import { createDiagnosticsStore, type DiagnosticsState } from './diagnosticsStore';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createLaunchStore, type LaunchState } from './launchStore';
@@ -10,6 +11,7 @@ import { createPlanStore, type PlanState } from './planStore';
 import { createProgressStore, type ProgressState } from './progressStore';
 import { createQuizStore, type QuizState } from './quizStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createSubscriptionStore, type SubscriptionState } from './subscriptionStore';
 import { createTimeStore, type TimeState } from './timeStore';
 
 export interface StoreStates {
@@ -18,6 +20,8 @@ export interface StoreStates {
   settings: SettingsState;
   diagnostics: DiagnosticsState;
   entitlement: EntitlementState;
+  account: AccountState;
+  subscription: SubscriptionState;
   plan: PlanState;
   progress: ProgressState;
   quiz: QuizState;
@@ -41,11 +45,13 @@ export function createStores(services: Services): Stores {
   const settings = createSettingsStore(storage);
   const diagnostics = createDiagnosticsStore(services, storage, settings);
   const entitlement = createEntitlementStore(storage);
+  const account = createAccountStore(services, { diagnostics, entitlement });
+  const subscription = createSubscriptionStore(services, { account, diagnostics, entitlement });
   const plan = createPlanStore(services, storage);
   const progress = createProgressStore(services, storage, { plan, diagnostics });
   const persistedStores = { settings, diagnostics, entitlement, plan, progress };
   const quiz = createQuizStore(services, persistedStores);
   const launch = createLaunchStore(services, storage, persistedStores);
 
-  return { ...persistedStores, saveStatus, time, quiz, launch };
+  return { ...persistedStores, saveStatus, time, account, subscription, quiz, launch };
 }
