@@ -1,8 +1,8 @@
 import { countries, getCountry } from '@/src/data/countries';
 import {
-  getEditDistance,
   getTypoTolerance,
   isWithinDistance,
+  MAX_TYPO_DISTANCE,
 } from '@/src/features/atlas/editDistance';
 import { getSpellings, normalizeName, removeSpaces } from '@/src/features/atlas/normalizeName';
 import type { Country } from '@/src/types/country';
@@ -45,6 +45,15 @@ function getKnownKeys(target: Country): string[] {
   });
 }
 
+/** Returns the edit distance to the nearest of `keys`, or null if it is too large for a typo. */
+function findTypoDistance(typedKey: string, keys: string[]): number | null {
+  for (let distance = 0; distance <= MAX_TYPO_DISTANCE; distance++) {
+    const tolerantKeys = keys.filter((key) => getTypoTolerance(key) >= distance);
+    if (tolerantKeys.some((key) => isWithinDistance(typedKey, key, distance))) return distance;
+  }
+  return null;
+}
+
 /**
  * Grades `text` as the capital of the country for `countryToCapital`, and as its name otherwise.
  * A small typo is 'misspelled', unless `text` is nearer to another known name, as "Iran" is for Iraq.
@@ -52,12 +61,8 @@ function getKnownKeys(target: Country): string[] {
 export function gradeTypedAnswer(text: string, countryId: string, skill: Skill): TypedAnswerGrade {
   const country = getCountry(countryId);
   const typedKey = removeSpaces(normalizeName(text));
-  const distances = getAcceptedKeys(country, skill)
-    .filter((key) => isWithinDistance(typedKey, key, getTypoTolerance(key)))
-    .map((key) => getEditDistance(typedKey, key));
-  if (distances.length === 0) return 'wrong';
-
-  const distance = Math.min(...distances);
+  const distance = findTypoDistance(typedKey, getAcceptedKeys(country, skill));
+  if (distance === null) return 'wrong';
   if (distance === 0) return 'correct';
 
   const hasNearerName = getKnownKeys(country).some((key) =>
