@@ -45,7 +45,9 @@ function transformLength(length: number, transform: string): number {
 
 function createShape(attributes: Attributes, transform: string): FlagShape {
   const { d, fill = '#000', stroke = 'none', 'stroke-width': strokeWidth = '1' } = attributes;
-  const shape = { d: svgpath(d).transform(transform).abs().round(0).rel().toString(), fill };
+  // react-native-svg has its own arc approximation on each platform, so arcs become Bézier curves.
+  const path = svgpath(d).unshort().unarc().transform(transform).abs().round(0).rel();
+  const shape = { d: path.toString(), fill };
   if (stroke === 'none') return shape;
   return { ...shape, stroke, strokeWidth: transformLength(parseFloat(strokeWidth), transform) };
 }
