@@ -28,6 +28,14 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
     },
+    {
+      ...sharedOptions,
+      displayName: 'server',
+      testMatch: ['<rootDir>/server/**/*.test.ts'],
+      globalSetup: '<rootDir>/server/test/checkPostgres.ts',
+      // jose is published only as an ES module.
+      transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],
