@@ -13,6 +13,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
+    // The presets would otherwise report the Node project's snapshots as obsolete.
+    modulePathIgnorePatterns: [...sharedOptions.modulePathIgnorePatterns, '/__snapshots__/'],
     setupFiles: ['<rootDir>/test/setup/nativeLibraries.ts', '<rootDir>/src/i18n/i18n.ts'],
   };
 }
