@@ -10,3 +10,17 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { createElement } = jest.requireActual('react');
+  return (props: object) => createElement('View', { testID: 'native-date-time-picker', ...props });
+});
+
+// The preset's AppState mock never calls its listeners, so mock the native module under it instead.
+jest.unmock('react-native/Libraries/AppState/AppState');
+jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
+  getConstants: () => ({ initialAppState: 'active' }),
+  getCurrentAppState() {},
+  addListener() {},
+  removeListeners() {},
+}));

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/src/components/card/Card';
 import { AppText } from '@/src/components/text/AppText';
 import { defineStyles } from '@/src/theme/defineStyles';
+
+import { AppModal } from './AppModal';
 
 interface DialogProps {
   visible: boolean;
@@ -17,16 +19,8 @@ export function Dialog({ visible, title, onDismiss, children }: DialogProps): Re
   const styles = useStyles();
 
   return (
-    <Modal
-      visible={visible}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
-    >
-      <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
+    <AppModal visible={visible} onDismiss={onDismiss}>
+      <View style={styles.scrim}>
         <Pressable
           aria-hidden
           accessible={false}
@@ -46,7 +40,7 @@ export function Dialog({ visible, title, onDismiss, children }: DialogProps): Re
           </ScrollView>
         </Card>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

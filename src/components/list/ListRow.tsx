@@ -14,7 +14,7 @@ interface ListRowProps extends AccessibilityProps {
   left?: ReactNode;
   /** The current value of a setting. */
   value?: string;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row; `false` removes it. */
   right?: ReactNode;
   destructive?: boolean;
   disabled?: boolean;

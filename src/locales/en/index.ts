@@ -1,5 +1,11 @@
 import common from './common.json';
+import plan from './plan.json';
+import reminders from './reminders.json';
+import storage from './storage.json';
 
 export const en = {
   common,
+  plan,
+  reminders,
+  storage,
 };

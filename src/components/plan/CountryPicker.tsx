@@ -1,0 +1,117 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/src/components/button/Button';
+import { Card } from '@/src/components/card/Card';
+import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { Flag } from '@/src/components/flag/Flag';
+import { ScreenHeader } from '@/src/components/header/ScreenHeader';
+import { Icon } from '@/src/components/icon/Icon';
+import { SearchField } from '@/src/components/input/SearchField';
+import { Screen } from '@/src/components/layout/Screen';
+import { ListRow } from '@/src/components/list/ListRow';
+import { Chip } from '@/src/components/selection/Chip';
+import { getCountry } from '@/src/data/countries';
+import { searchCountries } from '@/src/features/atlas/search';
+import { spacing } from '@/src/theme/tokens';
+import type { Country } from '@/src/types/country';
+
+interface CountryPickerProps {
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+  onClose: () => void;
+}
+
+export function CountryPicker({
+  selectedIds,
+  onChange,
+  onClose,
+}: CountryPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => searchCountries(query), [query]);
+
+  function toggleCountry(countryId: string): void {
+    onChange(
+      selectedIds.includes(countryId)
+        ? selectedIds.filter((id) => id !== countryId)
+        : [countryId, ...selectedIds],
+    );
+    setQuery('');
+  }
+
+  function renderCountry({ id, name }: Country): ReactElement {
+    const isSelected = selectedIds.includes(id);
+    return (
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        left={<Flag countryId={id} width={44} height={30} />}
+        title={name}
+        right={<Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} />}
+        onPress={() => toggleCountry(id)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={<ScreenHeader title={t('plan.countryPicker.title')} onBack={onClose} />}
+      footer={
+        <Button
+          label={t('plan.countryPicker.done', { count: selectedIds.length })}
+          onPress={onClose}
+        />
+      }
+    >
+      <SearchField label={t('plan.countryPicker.search')} value={query} onChangeText={setQuery} />
+      <Card style={styles.listCard}>
+        <FlatList
+          data={matches}
+          extraData={selectedIds}
+          renderItem={({ item }) => renderCountry(item)}
+          initialNumToRender={16}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.listContent}
+          ListEmptyComponent={
+            <EmptyState
+              mood="surprised"
+              title={t('plan.countryPicker.emptyTitle')}
+              message={t('plan.countryPicker.emptyMessage')}
+            />
+          }
+        />
+      </Card>
+      {selectedIds.length > 0 && query === '' && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.chips}
+          contentContainerStyle={styles.chipRow}
+        >
+          {selectedIds.map(getCountry).map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon="close"
+              aria-label={t('plan.countryPicker.remove', { name })}
+              onPress={() => toggleCountry(id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexGrow: 0, flexShrink: 0 },
+  chipRow: { gap: spacing.sm },
+  listCard: { flex: 1, padding: 0, overflow: 'hidden' },
+  listContent: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { storeBillingModule } from '@/modules/store-billing';
+import { SystemDateTimePicker } from '@/src/components/picker/SystemDateTimePicker';
+import type { Clock } from '@/src/services/clock';
+import { deviceHaptics } from '@/src/services/deviceHaptics';
+import { createHttpAccountApi } from '@/src/services/httpAccountApi';
+import { createNetInfoNetwork } from '@/src/services/netInfoNetwork';
+import { createNotificationReminders } from '@/src/services/notificationReminders';
+import { secureTokenStore } from '@/src/services/secureTokenStore';
+import type { Services } from '@/src/services/services';
+import { createStoreBilling } from '@/src/services/storeBilling';
+import { systemTextSharing } from '@/src/services/systemTextSharing';
+
+export function createProductionServices(apiUrl: string | undefined, clock: Clock): Services {
+  return {
+    clock,
+    random: Math.random,
+    keyValueStorage: AsyncStorage,
+    billing: createStoreBilling(storeBillingModule, clock),
+    accountApi: createHttpAccountApi(apiUrl, clock),
+    tokenStore: secureTokenStore,
+    network: createNetInfoNetwork(),
+    haptics: deviceHaptics,
+    reminders: createNotificationReminders(),
+    textSharing: systemTextSharing,
+    DateTimePicker: SystemDateTimePicker,
+  };
+}

@@ -1,0 +1,36 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+
+import { useStoreState } from '@/src/hooks/useStores';
+import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
+import { PlanEditScreen } from '@/src/screens/plan/PlanEditScreen/PlanEditScreen';
+import { useTheme } from '@/src/theme/ThemeProvider';
+
+import { createNavigationTheme } from './navigationTheme';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const hasPlan = useStoreState('plan', (state) => state.plan !== null);
+  const refreshNow = useStoreState('time', (state) => state.refreshNow);
+
+  return (
+    <NavigationContainer theme={navigationTheme} onStateChange={refreshNow}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasPlan ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import { defineStyles } from '@/src/theme/defineStyles';
+
+export const useStyles = defineStyles(({ spacing }) => ({
+  introduction: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+}));
