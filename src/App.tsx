@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SaveFailureLayout } from '@/src/components/feedback/SaveFailureLayout';
 import { ToastHost } from '@/src/components/feedback/ToastHost';
+import { useEntitlementChecks } from '@/src/hooks/useEntitlementChecks';
 import { useReminderScheduling } from '@/src/hooks/useReminderScheduling';
 import { StoresProvider, useStoreState } from '@/src/hooks/useStores';
 import { useTimeRefresh } from '@/src/hooks/useTimeRefresh';
@@ -84,5 +85,6 @@ function Launch(): ReactElement | null {
 function LifecycleEffects(): null {
   useTimeRefresh();
   useReminderScheduling();
+  useEntitlementChecks();
   return null;
 }

@@ -7,6 +7,7 @@ import { Dialog } from '@/src/components/dialog/Dialog';
 import { Icon } from '@/src/components/icon/Icon';
 import { defineStyles } from '@/src/theme/defineStyles';
 
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
 
@@ -35,6 +36,7 @@ export function DevPanel({ services, onRelaunch }: DevPanelProps): ReactElement 
         <Icon name="construct" size={12} />
       </AppPressable>
       <Dialog visible={isOpen} title="Developer panel" onDismiss={() => setIsOpen(false)}>
+        <BillingSection billing={services.billing} />
         <ClockSection clock={services.clock} onChange={relaunchApp} />
         <DataSection services={services} onChange={relaunchApp} />
         <Button label="Close panel" onPress={() => setIsOpen(false)} />
