@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { useStoreState } from '@/src/hooks/useStores';
+import { AboutDataScreen } from '@/src/screens/atlas/AboutDataScreen/AboutDataScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
 import { PlanEditScreen } from '@/src/screens/plan/PlanEditScreen/PlanEditScreen';
 import { useTheme } from '@/src/theme/ThemeProvider';
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactElement {
         {hasPlan ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="AboutData" component={AboutDataScreen} />
             <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
           </>
         ) : (

@@ -11,6 +11,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AtlasDetail: { countryId: string };
+  AboutData: undefined;
   PlanEdit: undefined;
 };
 

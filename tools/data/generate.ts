@@ -2,7 +2,7 @@ import { generateFacts } from './facts/generateFacts';
 import { generateFlags } from './flags/generateFlags';
 import { generateGeometry } from './geometry/generateGeometry';
 
-// The other steps read the countries.json that generateFacts writes.
+// The geometry and flag steps read the countries.json that generateFacts writes.
 generateFacts();
 generateGeometry();
 await generateFlags();

@@ -2,6 +2,7 @@ import { countries } from '@/src/data/countries';
 import type { Country } from '@/src/types/country';
 
 import { getTypoTolerance, isWithinDistance } from './editDistance';
+import { sortByName } from './names';
 import { getSpellings, normalizeName, removeSpaces } from './normalizeName';
 
 const MIN_INFIX_LENGTH = 3;
@@ -39,10 +40,7 @@ function createTerms(country: Country, names: string[], ranks: Ranks): SearchTer
 
 function createSearchIndex(): SearchIndex {
   return {
-    countriesByName: countries
-      .map((country) => ({ country, sortKey: normalizeName(country.name) }))
-      .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
-      .map(({ country }) => country),
+    countriesByName: sortByName(countries),
     terms: countries.flatMap((country) => [
       ...createTerms(country, [country.name], NAME_RANKS),
       ...createTerms(country, [country.capital], CAPITAL_RANKS),
