@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 
 import { storeBillingModule } from '@/modules/store-billing';
 import { SystemDateTimePicker } from '@/src/components/picker/SystemDateTimePicker';
 import type { Clock } from '@/src/services/clock';
+import { deviceFiles } from '@/src/services/deviceFiles';
 import { deviceHaptics } from '@/src/services/deviceHaptics';
 import { createHttpAccountApi } from '@/src/services/httpAccountApi';
 import { createNetInfoNetwork } from '@/src/services/netInfoNetwork';
@@ -14,6 +16,7 @@ import { systemTextSharing } from '@/src/services/systemTextSharing';
 
 export function createProductionServices(apiUrl: string | undefined, clock: Clock): Services {
   return {
+    appVersion: Constants.expoConfig?.version ?? '',
     clock,
     random: Math.random,
     keyValueStorage: AsyncStorage,
@@ -23,6 +26,7 @@ export function createProductionServices(apiUrl: string | undefined, clock: Cloc
     network: createNetInfoNetwork(),
     haptics: deviceHaptics,
     reminders: createNotificationReminders(),
+    files: deviceFiles,
     textSharing: systemTextSharing,
     DateTimePicker: SystemDateTimePicker,
   };

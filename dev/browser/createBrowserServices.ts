@@ -4,6 +4,7 @@ import { showToast } from '@/src/components/feedback/showToast';
 import type { Services } from '@/src/services/services';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
 
 const SESSION_KEY = 'dev/session';
 
@@ -17,6 +18,7 @@ export function createBrowserServices(): Partial<Services> {
       saveSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
       deleteSession: async () => localStorage.removeItem(SESSION_KEY),
     },
+    files: browserFiles,
     textSharing: {
       shareText: async (message) => {
         await navigator.clipboard.writeText(message);

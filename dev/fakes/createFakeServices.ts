@@ -4,6 +4,7 @@ import type { Services } from '@/src/services/services';
 import { createFakeAccountApi, type FakeAccountApi } from './createFakeAccountApi';
 import { createFakeBilling, type FakeBilling } from './createFakeBilling';
 import { createFakeClock, type FakeClock } from './createFakeClock';
+import { createFakeFiles, type FakeFiles } from './createFakeFiles';
 import { createFakeHaptics, type FakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
@@ -19,11 +20,13 @@ export interface FakeServices extends Services {
   network: FakeNetwork;
   haptics: FakeHaptics;
   reminders: FakeReminders;
+  files: FakeFiles;
   textSharing: FakeTextSharing;
 }
 
 export function createFakeServices(clock: FakeClock = createFakeClock()): FakeServices {
   return {
+    appVersion: '1.2.3',
     clock,
     random: createSeededRandom('fake services'),
     keyValueStorage: createFakeKeyValueStorage(),
@@ -33,6 +36,7 @@ export function createFakeServices(clock: FakeClock = createFakeClock()): FakeSe
     network: createFakeNetwork(),
     haptics: createFakeHaptics(),
     reminders: createFakeReminders(),
+    files: createFakeFiles(),
     textSharing: createFakeTextSharing(),
     DateTimePicker: () => null,
   };

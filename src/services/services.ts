@@ -4,6 +4,7 @@ import type { AccountApi } from './accountApi';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './dateTimePicker';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
@@ -13,6 +14,7 @@ import type { TokenStore } from './tokenStore';
 
 /** Everything outside the app's own code. An entry point passes these to `<App>`. */
 export interface Services {
+  appVersion: string;
   clock: Clock;
   random: Random;
   keyValueStorage: KeyValueStorage;
@@ -22,6 +24,7 @@ export interface Services {
   network: Network;
   haptics: Haptics;
   reminders: Reminders;
+  files: Files;
   textSharing: TextSharing;
   DateTimePicker: DateTimePicker;
 }
