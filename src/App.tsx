@@ -15,6 +15,7 @@ import { useReminderScheduling } from '@/src/hooks/useReminderScheduling';
 import { StoresProvider, useStoreState } from '@/src/hooks/useStores';
 import { useTimeRefresh } from '@/src/hooks/useTimeRefresh';
 import { RootNavigator } from '@/src/navigation/RootNavigator';
+import { ErrorBoundary } from '@/src/screens/crash/ErrorBoundary';
 import { LaunchErrorScreen } from '@/src/screens/launch/LaunchErrorScreen/LaunchErrorScreen';
 import type { Services } from '@/src/services/services';
 import { fontSources } from '@/src/theme/fonts';
@@ -61,6 +62,7 @@ function SystemColors(): ReactElement {
 function Launch(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const { isReady, readError, launchApp } = useStoreState('launch', (state) => state);
+  const logError = useStoreState('diagnostics', (state) => state.logError);
   const isLoading = (!areFontsLoaded && !fontError) || (!isReady && !readError);
 
   useEffect(() => {
@@ -75,8 +77,10 @@ function Launch(): ReactElement | null {
   if (readError) return <LaunchErrorScreen error={readError} />;
   return (
     <SaveFailureLayout>
-      <RootNavigator />
-      <LifecycleEffects />
+      <ErrorBoundary logError={logError}>
+        <RootNavigator />
+        <LifecycleEffects />
+      </ErrorBoundary>
     </SaveFailureLayout>
   );
 }

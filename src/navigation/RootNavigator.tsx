@@ -4,8 +4,11 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useStoreState } from '@/src/hooks/useStores';
 import { AboutDataScreen } from '@/src/screens/atlas/AboutDataScreen/AboutDataScreen';
+import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
+import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
 import { PlanEditScreen } from '@/src/screens/plan/PlanEditScreen/PlanEditScreen';
+import { DiagnosticsScreen } from '@/src/screens/settings/DiagnosticsScreen/DiagnosticsScreen';
 import { useTheme } from '@/src/theme/ThemeProvider';
 
 import { createNavigationTheme } from './navigationTheme';
@@ -28,6 +31,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="AboutData" component={AboutDataScreen} />
             <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
+            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Terms" component={TermsScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -14,6 +14,9 @@ export type RootStackParamList = {
   AtlasDetail: { countryId: string };
   AboutData: undefined;
   PlanEdit: undefined;
+  Diagnostics: undefined;
+  Privacy: undefined;
+  Terms: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,13 +1,21 @@
 import atlas from './atlas.json';
+import backup from './backup.json';
 import common from './common.json';
+import diagnostics from './diagnostics.json';
+import legal from './legal.json';
 import plan from './plan.json';
 import reminders from './reminders.json';
+import settings from './settings.json';
 import storage from './storage.json';
 
 export const en = {
   atlas,
+  backup,
   common,
+  diagnostics,
+  legal,
   plan,
   reminders,
+  settings,
   storage,
 };

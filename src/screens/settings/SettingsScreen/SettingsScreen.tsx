@@ -2,8 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '@/src/components/header/TabHeader';
+import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
 
+import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection/DataSection';
+import { DiagnosticsSection } from './DiagnosticsSection';
 import { PlanSection } from './PlanSection';
 import { ReminderSection } from './ReminderSection';
 
@@ -11,9 +16,23 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Settings')} />}>
-      <PlanSection />
-      <ReminderSection />
+    <Screen wide header={<TabHeader title={t('common.tabs.Settings')} />}>
+      <Columns
+        left={
+          <>
+            <PlanSection />
+            <ReminderSection />
+            <AppearanceSection />
+          </>
+        }
+        right={
+          <>
+            <DataSection />
+            <DiagnosticsSection />
+            <AboutSection />
+          </>
+        }
+      />
     </Screen>
   );
 }
