@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/src/components/card/Card';
 import { ListRow } from '@/src/components/list/ListRow';
-import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { usePlan } from '@/src/hooks/usePlan';
 
 import { describeGoal } from './describeGoal';
+import { SettingsSection } from './SettingsSection';
 
 export function PlanSection(): ReactElement {
   const { t } = useTranslation();
@@ -18,15 +17,14 @@ export function PlanSection(): ReactElement {
   const minutes = t('plan.summary.minutes', { minutes: plan.dailyMinutes });
 
   return (
-    <Card>
-      <SectionLabel>{t('plan.edit.title')}</SectionLabel>
+    <SettingsSection title={t('plan.edit.title')}>
       <ListRow
-        icon="compass"
+        icon="compass-outline"
         title={goal}
         subtitle={minutes}
         aria-label={t('plan.summary.edit', { goal, minutes })}
         onPress={() => navigation.navigate('PlanEdit')}
       />
-    </Card>
+    </SettingsSection>
   );
 }

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/button/Button';
-import { Card } from '@/src/components/card/Card';
 import { SwitchRow } from '@/src/components/list/SwitchRow';
 import { ReminderTimeRow } from '@/src/components/reminder/ReminderTimeRow';
 import { AppText } from '@/src/components/text/AppText';
-import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useServices } from '@/src/hooks/useStores';
 
+import { SettingsSection } from './SettingsSection';
 import { useReminderSetting } from './useReminderSetting';
 
 export function ReminderSection(): ReactElement {
@@ -19,10 +18,9 @@ export function ReminderSection(): ReactElement {
   useAnnouncement(isBlocked ? t('reminders.blocked') : null);
 
   return (
-    <Card>
-      <SectionLabel>{t('reminders.section')}</SectionLabel>
+    <SettingsSection title={t('reminders.section')}>
       <SwitchRow
-        icon="notifications"
+        icon="notifications-outline"
         title={t('reminders.daily')}
         subtitle={t('reminders.dailyHint')}
         value={time !== null}
@@ -41,6 +39,6 @@ export function ReminderSection(): ReactElement {
           />
         </>
       )}
-    </Card>
+    </SettingsSection>
   );
 }
