@@ -1,0 +1,15 @@
+import type { Progress, Score } from '@/src/types/progress';
+import { SESSION_MODES, type SessionMode } from '@/src/types/session';
+
+const ALWAYS_LISTED_MODES: SessionMode[] = ['capital', 'flag', 'map', 'timed'];
+
+interface ModeScore extends Score {
+  mode: SessionMode;
+}
+
+/** Returns the scores of the four practice modes, then those of the other modes with answers. */
+export function getModeScores(totals: Progress['totals']): ModeScore[] {
+  return SESSION_MODES.map((mode) => ({ mode, score: 0, total: 0, ...totals[mode] })).filter(
+    ({ mode, total }) => total > 0 || ALWAYS_LISTED_MODES.includes(mode),
+  );
+}
