@@ -28,6 +28,8 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      // Babel rewrites `process.env.EXPO_PUBLIC_*` to import an ES module from expo.
+      transformIgnorePatterns: ['/node_modules/(?!expo/)'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
     },
     {

@@ -25,6 +25,11 @@ export async function pressAndroidBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+/** Uses the system button on Android and the header button on iOS. */
+export function goBack() {
+  return Platform.OS === 'android' ? pressAndroidBack() : pressButton('Back');
+}
+
 /** Chooses and confirms `value` in the open date or time picker. */
 export async function pickDateTime(value: Date) {
   await fireEventAsync(screen.getByTestId('native-date-time-picker'), 'valueChange', {}, value);

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { planRecord } from '@/src/storage/records';
-import { pickDateTime, pressAndroidBack } from '@/test/helpers/device';
+import { goBack, pickDateTime } from '@/test/helpers/device';
 import { enterText, pressButton, pressByRole } from '@/test/helpers/interactions';
 import { renderApp } from '@/test/helpers/renderApp';
 
@@ -79,7 +78,7 @@ describe('goal and pace', () => {
     await pressByRole('radio', 'One continent');
     await pressByRole('radio', 'Asia');
     await pressButton('Next');
-    await (Platform.OS === 'android' ? pressAndroidBack() : pressButton('Back'));
+    await goBack();
 
     expect(screen.getByRole('radio', { name: 'Asia' })).toBeChecked();
   });

@@ -1,0 +1,17 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/**
+ * Raises AsyncStorage's total size limit on Android, which is 6 MB by default.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin<{ sizeInMb: number }>}
+ */
+module.exports = function withAsyncStorageSize(config, { sizeInMb }) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeInMb),
+    );
+    return gradleConfig;
+  });
+};
