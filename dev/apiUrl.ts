@@ -1,6 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 
-const DEV_SERVER_PORT = 3000;
+import { DEV_SERVER_PORT } from './server/port';
 
 /** The dev account server runs on the host that serves the bundle, which a phone can reach. */
 export function getDevApiUrl(): string {

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { useStoreState } from '@/src/hooks/useStores';
+import { SignInCodeScreen } from '@/src/screens/account/SignInCodeScreen/SignInCodeScreen';
+import { SignInEmailScreen } from '@/src/screens/account/SignInEmailScreen/SignInEmailScreen';
 import { AboutDataScreen } from '@/src/screens/atlas/AboutDataScreen/AboutDataScreen';
 import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
 import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
@@ -21,6 +23,7 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const hasPlan = useStoreState('plan', (state) => state.plan !== null);
+  const isSignedIn = useStoreState('account', (state) => state.session !== null);
   const refreshNow = useStoreState('time', (state) => state.refreshNow);
 
   return (
@@ -37,6 +40,12 @@ export function RootNavigator(): ReactElement {
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        {!isSignedIn && (
+          <>
+            <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </>
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -14,6 +14,8 @@ export type RootStackParamList = {
   AtlasDetail: { countryId: string };
   AboutData: undefined;
   PlanEdit: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string };
   Diagnostics: undefined;
   Privacy: undefined;
   Terms: undefined;

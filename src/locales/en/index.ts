@@ -1,3 +1,4 @@
+import account from './account.json';
 import atlas from './atlas.json';
 import backup from './backup.json';
 import common from './common.json';
@@ -9,6 +10,7 @@ import settings from './settings.json';
 import storage from './storage.json';
 
 export const en = {
+  account,
   atlas,
   backup,
   common,

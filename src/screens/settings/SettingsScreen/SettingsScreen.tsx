@@ -5,6 +5,7 @@ import { TabHeader } from '@/src/components/header/TabHeader';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
 
+import { AccountSection } from './AccountSection';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection/DataSection';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <PlanSection />
             <ReminderSection />
+            <AccountSection />
             <AppearanceSection />
           </>
         }
