@@ -22,6 +22,8 @@ export interface Territory {
   isTiny: boolean;
   /** Bounds without overseas parts. */
   mainBounds: BoundingBox;
+  /** Of the main anchor's land mass. It can be abroad, as Vietnam's is. */
+  centroid: LonLat;
   /** The main anchor comes first. */
   anchors: Anchor[];
 }
@@ -33,3 +35,14 @@ export interface Outline {
   mainBounds: BoundingBox;
   capitalPoint: Point;
 }
+
+/** `x` and `y` are the world map point at the center of the viewport. */
+export type Camera = {
+  x: number;
+  y: number;
+  /** World map units per screen point; smaller is closer. */
+  unitsPerPoint: number;
+};
+
+/** Colors by country id; a country without one has the land color. */
+export type MapFills = Partial<Record<string, string>>;

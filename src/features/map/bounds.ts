@@ -48,3 +48,7 @@ export function containsPoint(bounds: BoundingBox, { x, y }: Point): boolean {
 export function intersectsBounds(a: BoundingBox, b: BoundingBox): boolean {
   return a[0] <= b[2] && a[1] <= b[3] && a[2] >= b[0] && a[3] >= b[1];
 }
+
+export function formatViewBox([minX, minY, maxX, maxY]: BoundingBox): string {
+  return `${minX} ${minY} ${maxX - minX} ${maxY - minY}`;
+}

@@ -7,41 +7,46 @@ type Extent = [west: number, south: number, east: number, north: number];
 
 /** Set explicitly, because overseas parts and Siberia would stretch a computed frame. */
 const FRAME_EXTENTS: Record<string, Extent> = {
+  World: [-152, -57, 197, 84],
+
   Africa: [-28, -37, 63, 39],
-  Asia: [27, -12, 140, 56],
-  Europe: [-22, 33, 44, 72],
+  Asia: [23, -12, 142, 56],
+  Europe: [-27, 33, 44, 72],
   'North America': [-122, 5, -60, 66],
-  Oceania: [116, -48, 191, 15],
+  Oceania: [104, -48, 193, 15],
   'South America': [-86, -57, -32, 14],
 
   'Eastern Africa': [19, -28, 62, 19],
   'Middle Africa': [1, -19, 33, 25],
-  'Northern Africa': [-15, 7, 40, 39],
+  'Northern Africa': [-18, 7, 41, 39],
   'Southern Africa': [9, -36, 36, -16],
-  'Western Africa': [-28, 2, 18, 28],
+  'Western Africa': [-28, -2, 18, 28],
   'Central Asia': [45, 34, 88, 56],
-  'Eastern Asia': [76, 17, 143, 55],
+  'Eastern Asia': [70, 17, 143, 55],
   'Southeast Asia': [88, -12, 142, 29],
   'Southern Asia': [42, -1, 97, 41],
   'Western Asia': [24, 11, 63, 45],
-  'Eastern Europe': [10, 40, 48, 61],
+  'Eastern Europe': [4, 40, 48, 61],
   'Northern Europe': [-25, 49, 34, 72],
-  'Southern Europe': [-12, 33, 30, 48],
+  'Southern Europe': [-12, 27, 30, 48],
   'Western Europe': [-6, 41, 18, 56],
   Caribbean: [-85, 9, -58, 28],
   'North and Central America': [-122, 5, -62, 62],
-  'Australasia and Polynesia': [116, -48, 191, -5],
-  Melanesia: [139, -23, 183, 1],
-  Micronesia: [130, -9, 180, 15],
+  'Australasia and Polynesia': [108, -48, 197, -5],
+  Melanesia: [135, -25, 183, 1],
+  Micronesia: [120, -13, 180, 15],
 };
 
 function projectExtent([west, south, east, north]: Extent): BoundingBox {
   const middleLatitude = (south + north) / 2;
+  const minX = projectPoint(worldProjection, [west, middleLatitude]).x;
+  // Mirrored around the center, because `east` can lie past the edge of the map.
+  const centerX = projectPoint(worldProjection, [(west + east) / 2, middleLatitude]).x;
   return [
-    Math.round(projectPoint(worldProjection, [west, middleLatitude]).x),
+    Math.round(minX),
     Math.round(projectPoint(worldProjection, [west, north]).y),
-    Math.round(projectPoint(worldProjection, [east, middleLatitude]).x),
-    Math.round(projectPoint(worldProjection, [east, south]).y),
+    Math.round(2 * centerX - minX),
+    Math.round(projectPoint(worldProjection, [west, south]).y),
   ];
 }
 

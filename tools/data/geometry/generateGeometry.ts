@@ -81,10 +81,7 @@ function generateWorldMap(atlas: Atlas, capitals: Capitals): void {
 }
 
 function generateOutlines(atlas: Atlas, capitals: Capitals): void {
-  // The Vatican has no area in the source data, so its map shows a marker inside Italy.
-  const smallStates = capitals.filter(
-    ([id]) => id !== 'VAT' && getTotalAreaKm2(atlas, id) < MAX_OUTLINE_AREA_KM2,
-  );
+  const smallStates = capitals.filter(([id]) => getTotalAreaKm2(atlas, id) < MAX_OUTLINE_AREA_KM2);
   writeJson(
     'outlines.json',
     mapCapitals(smallStates, (id, capital) => createOutline(atlas, id, capital)),

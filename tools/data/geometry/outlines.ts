@@ -1,4 +1,5 @@
-import { geoAzimuthalEqualArea } from 'd3-geo';
+import { geoAzimuthalEqualArea, geoCentroid, type GeoProjection } from 'd3-geo';
+import type { Polygon } from 'geojson';
 
 import { expandBounds, getBounds } from '@/src/features/map/bounds';
 import { getOutlineExtent } from '@/src/features/map/outlineFrame';
@@ -18,14 +19,24 @@ const SURROUNDING_TOLERANCE = 3.5;
 /** Keeps the strokes of clipped edges out of view. */
 const CLIP_MARGIN = 4;
 
-/** Projects country `id` and the land around it with `capital` as the projection center. */
-export function createOutline(atlas: Atlas, id: string, capital: LonLat): Outline {
-  const mainTerritory = selectMainTerritory(id, getLandMasses(atlas, id), capital);
-  const projection = geoAzimuthalEqualArea()
-    .rotate([-capital[0], -capital[1]])
+/** The Vatican has no area in the source data, so its map is a marker on the map of Italy. */
+const FRAMED_COUNTRY_OVERRIDES: Record<string, string> = { VAT: 'ITA' };
+
+function fitProjection(landMasses: Polygon[]): GeoProjection {
+  const territory = { type: 'GeometryCollection' as const, geometries: landMasses };
+  const [longitude, latitude] = geoCentroid(territory);
+  return geoAzimuthalEqualArea()
+    .rotate([-longitude, -latitude])
     .clipAngle(90)
     .precision(0)
-    .fitSize(TERRITORY_SIZE, { type: 'GeometryCollection', geometries: mainTerritory });
+    .fitSize(TERRITORY_SIZE, territory);
+}
+
+/** Projects country `id` and the land around it, centered on its main territory. */
+export function createOutline(atlas: Atlas, id: string, capital: LonLat): Outline {
+  const framedId = FRAMED_COUNTRY_OVERRIDES[id] ?? id;
+  const mainTerritory = selectMainTerritory(framedId, getLandMasses(atlas, framedId), capital);
+  const projection = fitProjection(mainTerritory);
   const mainBounds = getBounds(projectRings(projection, mainTerritory).flat());
 
   const [minX, minY, maxX, maxY] = expandBounds(getOutlineExtent(mainBounds), CLIP_MARGIN);

@@ -12,10 +12,11 @@ import { projectPoint, projectRings, roundToTenth, worldProjection } from './pro
 const TINY_AREA_KM2 = 30_000;
 const POLYLABEL_PRECISION = 0.05;
 
-/** One island of each main group of a scattered archipelago; the capital's comes first. */
-const ISLAND_GROUPS: Record<string, Record<string, LonLat>> = {
+/** The land masses that get anchors, where the largest alone will not do; the capital's first. */
+const ANCHOR_OVERRIDES: Record<string, Record<string, LonLat>> = {
   FSM: { Pohnpei: [158.2, 6.9], Chuuk: [151.8, 7.4], Yap: [138.1, 9.5] },
   KIR: { Tarawa: [173, 1.4], Kanton: [-171.7, -2.8], Kiritimati: [-157.4, 1.9] },
+  MYS: { Peninsula: [101.3, 2.9] },
 };
 
 /** Returns the centroid of `landMass`, or its innermost point when the centroid is outside. */
@@ -34,12 +35,14 @@ function createAnchor(landMass: Polygon): Anchor {
 export function createTerritory(id: string, landMasses: Polygon[], capital: LonLat): Territory {
   const mainTerritory = selectMainTerritory(id, landMasses, capital);
   const anchorLandMasses =
-    id in ISLAND_GROUPS
-      ? Object.values(ISLAND_GROUPS[id]).map((island) => findNearestLandMass(landMasses, island))
+    id in ANCHOR_OVERRIDES
+      ? Object.values(ANCHOR_OVERRIDES[id]).map((lonLat) => findNearestLandMass(landMasses, lonLat))
       : [mainTerritory[0]];
+  const [longitude, latitude] = geoCentroid(anchorLandMasses[0]);
   return {
     isTiny: getAreaKm2(landMasses[0]) < TINY_AREA_KM2,
     mainBounds: getBounds(projectRings(worldProjection, mainTerritory).flat()),
+    centroid: [roundToTenth(longitude), roundToTenth(latitude)],
     anchors: anchorLandMasses.map(createAnchor),
   };
 }
