@@ -4,6 +4,7 @@ import backup from './backup.json';
 import common from './common.json';
 import diagnostics from './diagnostics.json';
 import legal from './legal.json';
+import map from './map.json';
 import plan from './plan.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
@@ -16,6 +17,7 @@ export const en = {
   common,
   diagnostics,
   legal,
+  map,
   plan,
   reminders,
   settings,
