@@ -12,6 +12,7 @@ import { createNotificationReminders } from '@/src/services/notificationReminder
 import { secureTokenStore } from '@/src/services/secureTokenStore';
 import type { Services } from '@/src/services/services';
 import { createStoreBilling } from '@/src/services/storeBilling';
+import { systemScreenReader } from '@/src/services/systemScreenReader';
 import { systemTextSharing } from '@/src/services/systemTextSharing';
 
 export function createProductionServices(apiUrl: string | undefined, clock: Clock): Services {
@@ -27,6 +28,7 @@ export function createProductionServices(apiUrl: string | undefined, clock: Cloc
     haptics: deviceHaptics,
     reminders: createNotificationReminders(),
     files: deviceFiles,
+    screenReader: systemScreenReader,
     textSharing: systemTextSharing,
     DateTimePicker: SystemDateTimePicker,
   };

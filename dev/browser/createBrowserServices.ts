@@ -1,5 +1,6 @@
 import { createFakeHaptics } from '@/dev/fakes/createFakeHaptics';
 import { createFakeReminders } from '@/dev/fakes/createFakeReminders';
+import { createFakeScreenReader } from '@/dev/fakes/createFakeScreenReader';
 import { showToast } from '@/src/components/feedback/showToast';
 import type { Services } from '@/src/services/services';
 
@@ -19,6 +20,8 @@ export function createBrowserServices(): Partial<Services> {
       deleteSession: async () => localStorage.removeItem(SESSION_KEY),
     },
     files: browserFiles,
+    // react-native-web reports a screen reader as always on.
+    screenReader: createFakeScreenReader(),
     textSharing: {
       shareText: async (message) => {
         await navigator.clipboard.writeText(message);

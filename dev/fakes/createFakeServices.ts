@@ -9,6 +9,7 @@ import { createFakeHaptics, type FakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeReminders, type FakeReminders } from './createFakeReminders';
+import { createFakeScreenReader } from './createFakeScreenReader';
 import { createFakeTextSharing, type FakeTextSharing } from './createFakeTextSharing';
 import { createFakeTokenStore } from './createFakeTokenStore';
 
@@ -37,6 +38,7 @@ export function createFakeServices(clock: FakeClock = createFakeClock()): FakeSe
     haptics: createFakeHaptics(),
     reminders: createFakeReminders(),
     files: createFakeFiles(),
+    screenReader: createFakeScreenReader(),
     textSharing: createFakeTextSharing(),
     DateTimePicker: () => null,
   };

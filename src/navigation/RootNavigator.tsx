@@ -10,6 +10,9 @@ import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
 import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
 import { PlanEditScreen } from '@/src/screens/plan/PlanEditScreen/PlanEditScreen';
+import { QuizScreen } from '@/src/screens/quiz/QuizScreen/QuizScreen';
+import { ResultsScreen } from '@/src/screens/quiz/ResultsScreen/ResultsScreen';
+import { SessionSetupScreen } from '@/src/screens/quiz/SessionSetupScreen/SessionSetupScreen';
 import { DiagnosticsScreen } from '@/src/screens/settings/DiagnosticsScreen/DiagnosticsScreen';
 import { useTheme } from '@/src/theme/ThemeProvider';
 
@@ -32,6 +35,10 @@ export function RootNavigator(): ReactElement {
         {hasPlan ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />
+            {/* Swipe-back would compete with panning the map. */}
+            <Stack.Screen name="Quiz" component={QuizScreen} options={{ gestureEnabled: false }} />
+            <Stack.Screen name="Results" component={ResultsScreen} />
             <Stack.Screen name="AboutData" component={AboutDataScreen} />
             <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />

@@ -1,6 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SessionSummary } from '@/src/features/quiz/summary';
+import type { Destination } from '@/src/types/destination';
+import type { SetupMode } from '@/src/types/quiz';
+
 export type TabParamList = {
   Home: undefined;
   Atlas: undefined;
@@ -11,8 +15,12 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SessionSetup: { mode: SetupMode };
+  Quiz: undefined;
+  Results: { summary: SessionSummary };
   AtlasDetail: { countryId: string };
   AboutData: undefined;
+  Paywall: { destination: Destination } | undefined;
   PlanEdit: undefined;
   SignInEmail: undefined;
   SignInCode: { email: string };

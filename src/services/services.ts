@@ -9,6 +9,7 @@ import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
 import type { Reminders } from './reminders';
+import type { ScreenReader } from './screenReader';
 import type { TextSharing } from './textSharing';
 import type { TokenStore } from './tokenStore';
 
@@ -25,6 +26,7 @@ export interface Services {
   haptics: Haptics;
   reminders: Reminders;
   files: Files;
+  screenReader: ScreenReader;
   textSharing: TextSharing;
   DateTimePicker: DateTimePicker;
 }

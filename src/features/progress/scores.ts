@@ -18,3 +18,7 @@ export function getOverallScore(totals: Progress['totals']): Score {
 export function getRatio({ score, total }: Score): number {
   return total === 0 ? 0 : score / total;
 }
+
+export function formatPercent(score: Score): string {
+  return `${Math.round(getRatio(score) * 100)}%`;
+}

@@ -26,6 +26,15 @@ export function selectPracticeTopics(
   return shuffleArray(takeTopics(ranked, questionCount), random);
 }
 
+/** Returns `questionCount`, or the number of countries in a smaller scope. */
+export function countPracticeQuestions(
+  { mode, direction, scope, questionCount }: PracticeRequest,
+  learner: Learner,
+): number {
+  const topics = getScopeTopics(scope, getPracticeSkills(mode, direction), learner);
+  return takeTopics(topics, questionCount).length;
+}
+
 function rankTopics(topics: Topic[], { progress, now }: Learner, random: Random): Topic[] {
   const { due, unseen, scheduled } = groupTopics(topics, progress.items, now);
   return [...due, ...shuffleArray(unseen, random), ...scheduled];

@@ -11,8 +11,8 @@ import { createAdaptiveQuestion, createSessionQuestions } from './sessionQuestio
 
 export interface Feedback extends Attempt {
   willRetry: boolean;
-  /** Whether this was the learner's first answer on the topic. */
-  isNewTopic: boolean;
+  /** Whether coaching introduced the topic with this question and the learner missed it. */
+  needsTeaching: boolean;
 }
 
 /** The in-memory state of a running session. */
@@ -71,10 +71,11 @@ export function addAttempt(run: QuizRun, attempt: Attempt, random: Random): Quiz
   const willRetry = !correct && canRetry(run.request.mode, question);
   const initialItem = findItem(run.initialLearner.progress.items, question);
   const isNewTopic = question.retryCount === 0 && !initialItem?.lastAnsweredAt;
+  const needsTeaching = !correct && isNewTopic && run.request.mode === 'coaching';
   return {
     ...run,
     questions: willRetry ? queueRetry(run.questions, run.questionIndex, random) : run.questions,
-    feedbackLog: [...run.feedbackLog, { ...attempt, willRetry, isNewTopic }],
+    feedbackLog: [...run.feedbackLog, { ...attempt, willRetry, needsTeaching }],
     timer: run.timer && !correct ? applyPenalty(run.timer) : run.timer,
   };
 }

@@ -1,5 +1,5 @@
-export const TIME_LIMIT_MS = 60_000;
-export const PENALTY_MS = 3_000;
+export const TIME_LIMIT_SECONDS = 60;
+export const PENALTY_SECONDS = 3;
 
 /** The countdown of a timed session. Times are epoch milliseconds. */
 export interface Timer {
@@ -8,7 +8,7 @@ export interface Timer {
 }
 
 export function startTimer(now: Date): Timer {
-  return { deadline: now.getTime() + TIME_LIMIT_MS, pausedAt: null };
+  return { deadline: now.getTime() + TIME_LIMIT_SECONDS * 1000, pausedAt: null };
 }
 
 export function getRemainingMs({ deadline, pausedAt }: Timer, now: Date): number {
@@ -28,5 +28,5 @@ export function resumeTimer(timer: Timer, now: Date): Timer {
 }
 
 export function applyPenalty(timer: Timer): Timer {
-  return { ...timer, deadline: timer.deadline - PENALTY_MS };
+  return { ...timer, deadline: timer.deadline - PENALTY_SECONDS * 1000 };
 }

@@ -1,25 +1,41 @@
 import account from './account.json';
+import achievement from './achievement.json';
+import area from './area.json';
 import atlas from './atlas.json';
 import backup from './backup.json';
 import common from './common.json';
+import daily from './daily.json';
 import diagnostics from './diagnostics.json';
+import home from './home.json';
 import legal from './legal.json';
 import map from './map.json';
+import mode from './mode.json';
 import plan from './plan.json';
+import quiz from './quiz.json';
 import reminders from './reminders.json';
+import results from './results.json';
 import settings from './settings.json';
+import setup from './setup.json';
 import storage from './storage.json';
 
 export const en = {
   account,
+  achievement,
+  area,
   atlas,
   backup,
   common,
+  daily,
   diagnostics,
+  home,
   legal,
   map,
+  mode,
   plan,
+  quiz,
   reminders,
+  results,
   settings,
+  setup,
   storage,
 };

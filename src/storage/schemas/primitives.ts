@@ -4,6 +4,8 @@ import { isCountryId } from '@/src/data/countries';
 import { isLocalDate } from '@/src/features/calendar/localDate';
 import { SKILLS } from '@/src/types/review';
 
+const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
 // Each is one check rather than a pipe, because launch runs them for every field of 788 items.
 
 export const countSchema = v.custom<number>(
@@ -12,7 +14,8 @@ export const countSchema = v.custom<number>(
 );
 
 export const dateTimeSchema = v.custom<string>(
-  (input) => typeof input === 'string' && input.length === 24 && !Number.isNaN(Date.parse(input)),
+  (input) =>
+    typeof input === 'string' && DATE_TIME_PATTERN.test(input) && !Number.isNaN(Date.parse(input)),
   'Expected a datetime as YYYY-MM-DDTHH:mm:ss.sssZ',
 );
 

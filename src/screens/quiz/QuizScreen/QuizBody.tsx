@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { Columns } from '@/src/components/layout/Columns';
+import { MapQuestion } from '@/src/components/map/MapQuestion';
+import { getCurrentFeedback, getCurrentQuestion, type QuizRun } from '@/src/features/quiz/quizRun';
+import { getCountry } from '@/src/data/countries';
+import { isPaused } from '@/src/features/timed/timer';
+import type { LearnerResponse, Question, SessionRequest } from '@/src/types/quiz';
+
+import { ChoiceList } from './answer/ChoiceList';
+import { SkipButton } from './answer/SkipButton';
+import { TypedResult } from './answer/TypedResult';
+import { MapPrompt } from './prompt/MapPrompt';
+import { PromptCard } from './prompt/PromptCard';
+
+interface QuizBodyProps {
+  run: QuizRun;
+  showsMap: boolean;
+  onRespond: (response: LearnerResponse) => void;
+}
+
+export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElement {
+  const { t } = useTranslation();
+  const question = getCurrentQuestion(run);
+  const feedback = getCurrentFeedback(run);
+  const needsTeaching = feedback?.needsTeaching ?? false;
+  const chooseCountry = (countryId: string): void => onRespond({ type: 'country', countryId });
+
+  if (isPaused(run.timer)) {
+    return <EmptyState title={t('quiz.timed.paused')} message={t('quiz.timed.pausedHint')} />;
+  }
+
+  if (showsMap) {
+    return (
+      <>
+        <MapPrompt countryId={question.countryId} needsTeaching={needsTeaching} />
+        <MapQuestion
+          targetId={question.countryId}
+          frame={getOpeningFrame(run.request, question)}
+          chosenId={feedback?.chosenId}
+          onAnswer={chooseCountry}
+        />
+      </>
+    );
+  }
+
+  const canSkip = question.format !== 'choice' || run.request.mode === 'placement';
+  return (
+    <Columns
+      left={<PromptCard question={question} needsTeaching={needsTeaching} />}
+      right={
+        <>
+          {question.format === 'typed' ? (
+            <TypedResult feedback={feedback} />
+          ) : (
+            <ChoiceList question={question} feedback={feedback} onChoose={chooseCountry} />
+          )}
+          {canSkip && !feedback && <SkipButton onRespond={onRespond} />}
+        </>
+      }
+    />
+  );
+}
+
+function getOpeningFrame(request: SessionRequest, question: Question): string {
+  const hasRegion = 'scope' in request && request.scope.type === 'region';
+  const { region, continent } = getCountry(question.countryId);
+  return hasRegion ? region : continent;
+}

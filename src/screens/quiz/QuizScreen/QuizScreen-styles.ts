@@ -1,0 +1,19 @@
+import { defineStyles } from '@/src/theme/defineStyles';
+
+import { FEEDBACK_MIN_HEIGHT } from './feedback/feedback-styles';
+
+export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  remainingSeconds: { minWidth: 40 },
+  penalty: {
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.error,
+  },
+  // Keeps choices out from under Continue, where a double tap would answer the next question.
+  buttonSpacer: { height: size.control },
+  // Reserves the height of the feedback, so that the map keeps its size after an answer.
+  mapFooter: { minHeight: FEEDBACK_MIN_HEIGHT },
+  twoColumnMapFooter: { minHeight: size.control, alignItems: 'center' },
+}));

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AtlasButton } from '@/src/components/atlas/AtlasButton';
+import { Button } from '@/src/components/button/Button';
+import { Flag } from '@/src/components/flag/Flag';
+import { Mascot } from '@/src/components/mascot/Mascot';
+import { AppText } from '@/src/components/text/AppText';
+import type { Feedback } from '@/src/features/quiz/quizRun';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+
+import { useStyles } from './feedback-styles';
+import { useFeedbackText } from './useFeedbackText';
+
+interface FeedbackSheetProps {
+  feedback: Feedback;
+  onContinue: () => void;
+}
+
+export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isCompact, isLargeText, isTwoColumn } = useScreenLayout();
+  const { title, detail } = useFeedbackText(feedback);
+  const { question, chosenId, correct } = feedback;
+
+  return (
+    <View style={isTwoColumn ? styles.twoColumnSheet : styles.sheet}>
+      <View style={[styles.row, isTwoColumn && styles.fill]}>
+        {!isLargeText && (
+          <Mascot width={isCompact ? 52 : 76} mood={correct ? 'happy' : 'surprised'} />
+        )}
+        <View style={styles.fill}>
+          <AppText
+            variant={isCompact ? 'cardTitle' : 'heading'}
+            color={correct ? 'textSuccess' : 'textError'}
+          >
+            {title}
+          </AppText>
+          <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted">
+            {detail}
+          </AppText>
+        </View>
+        {question.skill === 'flag' && !correct && chosenId && (
+          <Flag countryId={chosenId} width={64} height={44} labelled />
+        )}
+      </View>
+      <View style={[styles.actions, isTwoColumn && styles.fill]}>
+        <AtlasButton countryId={question.countryId} />
+        <Button
+          label={t('quiz.feedback.continue')}
+          onPress={onContinue}
+          style={styles.continueButton}
+        />
+      </View>
+    </View>
+  );
+}

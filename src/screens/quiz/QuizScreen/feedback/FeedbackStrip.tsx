@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AtlasButton } from '@/src/components/atlas/AtlasButton';
+import { AppText } from '@/src/components/text/AppText';
+import type { Feedback } from '@/src/features/quiz/quizRun';
+
+import { useStyles } from './feedback-styles';
+import { useFeedbackText } from './useFeedbackText';
+
+/** Keeps the score and the last answer's feedback in view while a timed session goes on. */
+export function FeedbackStrip({ feedbackLog }: { feedbackLog: Feedback[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const lastFeedback = feedbackLog.at(-1);
+  const score = feedbackLog.filter((feedback) => feedback.correct).length;
+
+  return (
+    <View style={[styles.row, styles.strip]}>
+      <View accessible>
+        <AppText variant="heading" align="center">
+          {score}
+        </AppText>
+        <AppText variant="caption">{t('quiz.timed.scoreUnit')}</AppText>
+      </View>
+      {lastFeedback ? (
+        <LastFeedback feedback={lastFeedback} />
+      ) : (
+        <AppText color="textMuted" style={styles.fill}>
+          {t('quiz.timed.ready')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function LastFeedback({ feedback }: { feedback: Feedback }): ReactElement {
+  const styles = useStyles();
+  const { title, detail } = useFeedbackText(feedback);
+
+  return (
+    <>
+      <View style={styles.fill}>
+        <AppText variant="bodyStrong" color={feedback.correct ? 'textSuccess' : 'textError'}>
+          {title}
+        </AppText>
+        <AppText variant="caption" numberOfLines={3}>
+          {detail}
+        </AppText>
+      </View>
+      <AtlasButton countryId={feedback.question.countryId} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { getCountry } from '@/src/data/countries';
+import { getNameInSentence } from '@/src/features/atlas/names';
+import { getAnswerText } from '@/src/features/quiz/questions';
+import type { Feedback } from '@/src/features/quiz/quizRun';
+import { CAPITAL_SKILLS } from '@/src/features/review/topics';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useMapText } from '@/src/hooks/useMapText';
+
+interface FeedbackText {
+  title: string;
+  detail: string;
+}
+
+/** Words the feedback on an answer, and announces it to screen readers. */
+export function useFeedbackText(feedback: Feedback): FeedbackText {
+  const { t } = useTranslation();
+  const { describeMiss } = useMapText();
+  const { question, chosenId, correct, isMisspelled, willRetry } = feedback;
+  const { countryId, skill, format } = question;
+  const facts = getFacts(countryId);
+  const note = CAPITAL_SKILLS.includes(skill) ? getCountry(countryId).capitalNote : null;
+
+  function getTitle(): string {
+    if (isMisspelled) return t('quiz.feedback.misspelled', { answer: getAnswerText(question) });
+    if (correct) return t('quiz.feedback.correct');
+    if (format === 'mapTap' && chosenId) return t('quiz.feedback.wrongTap', getFacts(chosenId));
+    return t('quiz.feedback.wrong', {
+      answer: skill === 'countryToCapital' ? facts.capital : facts.name,
+    });
+  }
+
+  function listSentences(): (string | null)[] {
+    if (correct || !chosenId) return [t(`quiz.feedback.fact.${skill}`, facts), note];
+    // The note follows the title; after the chosen country's fact it would read as being about that one.
+    return [
+      note,
+      format === 'mapTap' ? null : t(`quiz.feedback.chosen.${skill}`, getFacts(chosenId)),
+      skill === 'map' ? describeMiss(chosenId, countryId) : null,
+    ];
+  }
+
+  const title = getTitle();
+  const detail = [...listSentences(), willRetry && t('quiz.feedback.willRetry')]
+    .filter(Boolean)
+    .join(' ');
+  useAnnouncement(
+    t(correct ? 'quiz.feedback.correctAnnouncement' : 'quiz.feedback.wrongAnnouncement', {
+      title,
+      detail,
+    }),
+  );
+  return { title, detail };
+}
+
+function getFacts(countryId: string): { name: string; capital: string; region: string } {
+  const country = getCountry(countryId);
+  return { name: getNameInSentence(country), capital: country.capital, region: country.region };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Flag } from '@/src/components/flag/Flag';
+import { AppText } from '@/src/components/text/AppText';
+import { getCountry } from '@/src/data/countries';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+
+import { useStyles } from './prompt-styles';
+import { getPromptLayout } from './promptLayout';
+
+interface MapPromptProps {
+  countryId: string;
+  /** Shows the flag and the capital in place of the instruction; the map shows the position. */
+  needsTeaching: boolean;
+}
+
+export function MapPrompt({ countryId, needsTeaching }: MapPromptProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { maxTitleLength } = getPromptLayout('mapTap', useScreenLayout());
+  const { name, capital } = getCountry(countryId);
+  const caption = needsTeaching ? t('quiz.teachingCapital', { capital }) : t('quiz.prompt.mapTap');
+
+  return (
+    <View testID="prompt" accessible role="heading" aria-label={`${caption} ${name}`}>
+      <View style={styles.mapCaption}>
+        {needsTeaching && <Flag countryId={countryId} width={40} height={24} />}
+        <AppText color="textMuted" style={styles.shrink}>
+          {caption}
+        </AppText>
+      </View>
+      <AppText variant={name.length > maxTitleLength ? 'heading' : 'title'} align="center">
+        {name}
+      </AppText>
+    </View>
+  );
+}

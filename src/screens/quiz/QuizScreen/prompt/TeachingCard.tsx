@@ -1,0 +1,51 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/src/components/card/Card';
+import { Flag } from '@/src/components/flag/Flag';
+import { LocatorMap } from '@/src/components/map/LocatorMap';
+import { AppText } from '@/src/components/text/AppText';
+import type { Country } from '@/src/types/country';
+
+import { useStyles } from './prompt-styles';
+
+interface TeachingCardProps {
+  country: Country;
+  flagHeight: number;
+}
+
+/** Covers the prompt at the same size, so that the choices do not move. */
+export function TeachingCard({ country, flagHeight }: TeachingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // Drawing the map must not delay the feedback on the learner's tap.
+  const showsMap = useDeferredValue(true, false);
+
+  return (
+    <Card style={styles.teachingCard}>
+      <View accessible style={styles.teachingFacts}>
+        <Flag countryId={country.id} width={flagHeight * 1.5} height={flagHeight} labelled />
+        <AppText
+          variant="cardTitle"
+          align="center"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={styles.shrink}
+        >
+          {country.name}
+        </AppText>
+        <AppText
+          variant="caption"
+          align="center"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={styles.shrink}
+        >
+          {t('quiz.teachingCapital', { capital: country.capital })}
+        </AppText>
+      </View>
+      <View style={styles.fill}>{showsMap && <LocatorMap countryIds={[country.id]} />}</View>
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { defineStyles } from '@/src/theme/defineStyles';
+
+export const useStyles = defineStyles(({ spacing }) => ({
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
+  flag: { alignSelf: 'center', marginBottom: spacing.xs },
+  fill: { flex: 1 },
+  teachingCard: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    padding: spacing.md,
+  },
+  teachingFacts: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  mapCaption: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/src/components/card/Card';
+import { CountryRow } from '@/src/components/list/CountryRow';
+import { SectionLabel } from '@/src/components/text/SectionLabel';
+import { useHasAccess } from '@/src/hooks/useAccess';
+import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import type { Question } from '@/src/types/quiz';
+
+export function MissedList({ questions }: { questions: Question[] }): ReactElement {
+  const { t } = useTranslation();
+  const openDestination = useOpenDestination();
+  const hasAccess = useHasAccess();
+  const countryIds = [...new Set(questions.map((question) => question.countryId))];
+
+  return (
+    <Card>
+      <SectionLabel>{t('results.missed', { count: countryIds.length })}</SectionLabel>
+      {countryIds.map((countryId) => (
+        <CountryRow
+          key={countryId}
+          countryId={countryId}
+          isLocked={!hasAccess({ type: 'atlasEntry', countryId })}
+          onPress={() => openDestination({ type: 'atlasEntry', countryId })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/src/components/button/Button';
+import { ScreenHeader } from '@/src/components/header/ScreenHeader';
+import { Columns } from '@/src/components/layout/Columns';
+import { Screen } from '@/src/components/layout/Screen';
+import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import type { SessionRequest } from '@/src/types/quiz';
+
+interface SetupLayoutProps {
+  request: SessionRequest;
+  startLabel: string;
+  scopeField: ReactNode;
+  /** The mode's own fields. */
+  children: ReactNode;
+}
+
+export function SetupLayout({
+  request,
+  startLabel,
+  scopeField,
+  children,
+}: SetupLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDestination = useOpenDestination();
+
+  return (
+    <Screen
+      wide
+      header={<ScreenHeader title={t(`mode.${request.mode}`)} onBack={navigation.goBack} />}
+      footer={
+        <Button label={startLabel} onPress={() => openDestination({ type: 'session', request })} />
+      }
+    >
+      <Columns left={children} right={scopeField} />
+    </Screen>
+  );
+}
