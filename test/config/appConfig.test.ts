@@ -3,17 +3,15 @@ import getAppConfig from '@/app.config';
 const config = { name: 'Terrapin' };
 
 function loadConfig(environment: object) {
-  jest.replaceProperty(process, 'env', environment);
+  Object.assign(process.env, { EXPO_PUBLIC_API_URL: undefined }, environment);
   return getAppConfig({ config });
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([undefined, '', 'http://api.example.com', 'api.example.com', 'https://'])(
   'a release build rejects the API address %p',
   (apiUrl) => {
     expect(() => loadConfig({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
-      'requires an https:// EXPO_PUBLIC_API_URL',
+      `requires an https:// EXPO_PUBLIC_API_URL, received "${apiUrl ?? ''}"`,
     );
   },
 );
