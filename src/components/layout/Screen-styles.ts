@@ -10,6 +10,7 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
     paddingHorizontal: spacing.xl,
   },
   wideColumn: { maxWidth: size.twoColumnWidth + 2 * spacing.xl },
+  fullWidthColumn: { maxWidth: '100%' },
   header: { paddingVertical: spacing.sm },
   content: { flexGrow: 1, paddingBottom: spacing.md },
   fixedContent: { flexShrink: 1, flexBasis: 0 },

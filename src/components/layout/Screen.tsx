@@ -20,6 +20,8 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
   /** Uses the two-column width where the window has room for it. */
   wide?: boolean;
+  /** Uses the whole window width, such as for a map. */
+  fullWidth?: boolean;
 }
 
 export function Screen({
@@ -30,6 +32,7 @@ export function Screen({
   scroll = true,
   scrollRef,
   wide = false,
+  fullWidth = false,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { isTwoColumn } = useScreenLayout();
@@ -42,7 +45,11 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const columnStyle = [styles.column, wide && isTwoColumn && styles.wideColumn];
+  const columnStyle = [
+    styles.column,
+    wide && isTwoColumn && styles.wideColumn,
+    fullWidth && styles.fullWidthColumn,
+  ];
   const contentStyle = [columnStyle, styles.content];
   const hasFooter = Boolean(footer);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { AppPressable } from '@/src/components/button/AppPressable';
 import { Icon, type IconName } from '@/src/components/icon/Icon';
@@ -13,6 +13,7 @@ interface ChipProps {
   selected?: boolean;
   /** Shown after the label. */
   icon?: IconName;
+  onLayout?: ViewProps['onLayout'];
   'aria-label'?: string;
 }
 
@@ -21,6 +22,7 @@ export function Chip({
   onPress,
   selected,
   icon,
+  onLayout,
   'aria-label': ariaLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -32,6 +34,7 @@ export function Chip({
       aria-label={ariaLabel}
       aria-checked={selected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.touchTarget}
     >
       <View style={[styles.pill, selected && styles.selected]}>

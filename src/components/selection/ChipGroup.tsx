@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/src/theme/tokens';
@@ -18,6 +18,12 @@ export function ChipGroup<Value>({
   onChange,
   horizontal = false,
 }: ChipGroupProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToChip(chipX: number): void {
+    scrollRef.current?.scrollTo({ x: Math.max(chipX - spacing.xxl, 0), animated: false });
+  }
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, !horizontal && styles.wrapping]}>
       {options.map((option) => (
@@ -26,6 +32,9 @@ export function ChipGroup<Value>({
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => {
+            if (option.value === value) scrollToChip(nativeEvent.layout.x);
+          }}
         />
       ))}
     </View>
