@@ -14,6 +14,7 @@ import { QuizScreen } from '@/src/screens/quiz/QuizScreen/QuizScreen';
 import { ResultsScreen } from '@/src/screens/quiz/ResultsScreen/ResultsScreen';
 import { SessionSetupScreen } from '@/src/screens/quiz/SessionSetupScreen/SessionSetupScreen';
 import { DiagnosticsScreen } from '@/src/screens/settings/DiagnosticsScreen/DiagnosticsScreen';
+import { PaywallScreen } from '@/src/screens/subscription/PaywallScreen/PaywallScreen';
 import { useTheme } from '@/src/theme/ThemeProvider';
 
 import { createNavigationTheme } from './navigationTheme';
@@ -40,6 +41,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Quiz" component={QuizScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Results" component={ResultsScreen} />
             <Stack.Screen name="AboutData" component={AboutDataScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
             <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

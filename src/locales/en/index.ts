@@ -17,6 +17,7 @@ import results from './results.json';
 import settings from './settings.json';
 import setup from './setup.json';
 import storage from './storage.json';
+import subscription from './subscription.json';
 
 export const en = {
   account,
@@ -38,4 +39,5 @@ export const en = {
   settings,
   setup,
   storage,
+  subscription,
 };

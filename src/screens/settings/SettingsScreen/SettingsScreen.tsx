@@ -12,6 +12,7 @@ import { DataSection } from './DataSection/DataSection';
 import { DiagnosticsSection } from './DiagnosticsSection';
 import { PlanSection } from './PlanSection';
 import { ReminderSection } from './ReminderSection';
+import { SubscriptionSection } from './SubscriptionSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <PlanSection />
             <ReminderSection />
+            <SubscriptionSection />
             <AccountSection />
             <AppearanceSection />
           </>
