@@ -6,6 +6,7 @@ import { useStoreState } from '@/src/hooks/useStores';
 import { SignInCodeScreen } from '@/src/screens/account/SignInCodeScreen/SignInCodeScreen';
 import { SignInEmailScreen } from '@/src/screens/account/SignInEmailScreen/SignInEmailScreen';
 import { AboutDataScreen } from '@/src/screens/atlas/AboutDataScreen/AboutDataScreen';
+import { AtlasDetailScreen } from '@/src/screens/atlas/AtlasDetailScreen/AtlasDetailScreen';
 import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
 import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactElement {
             {/* Swipe-back would compete with panning the map. */}
             <Stack.Screen name="Quiz" component={QuizScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Results" component={ResultsScreen} />
+            <Stack.Screen name="AtlasDetail" component={AtlasDetailScreen} />
             <Stack.Screen name="AboutData" component={AboutDataScreen} />
             <Stack.Screen
               name="Paywall"

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { AtlasScreen } from '@/src/screens/atlas/AtlasScreen/AtlasScreen';
 import { HomeScreen } from '@/src/screens/home/HomeScreen/HomeScreen';
 import { SettingsScreen } from '@/src/screens/settings/SettingsScreen/SettingsScreen';
 
@@ -13,6 +14,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Atlas" component={AtlasScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { EntryCards } from '@/src/components/atlas/EntryCards';
+import { EntryHeader } from '@/src/components/atlas/EntryHeader';
+import { PracticeButton } from '@/src/components/atlas/PracticeButton';
+import { Screen } from '@/src/components/layout/Screen';
+import { getCountry } from '@/src/data/countries';
+import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import type { RootScreenProps } from '@/src/navigation/routes';
+
+export function AtlasDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'AtlasDetail'>): ReactElement {
+  const openDestination = useOpenDestination();
+  const country = getCountry(route.params.countryId);
+
+  return (
+    <Screen
+      wide
+      header={<EntryHeader country={country} onBack={navigation.goBack} />}
+      footer={<PracticeButton country={country} />}
+      footerVariant="sheet"
+    >
+      <EntryCards
+        country={country}
+        onNeighborPress={(countryId) => openDestination({ type: 'atlasEntry', countryId }, 'push')}
+      />
+    </Screen>
+  );
+}

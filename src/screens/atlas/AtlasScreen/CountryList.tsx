@@ -1,0 +1,77 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Card } from '@/src/components/card/Card';
+import { SearchField } from '@/src/components/input/SearchField';
+import { AreaPicker } from '@/src/components/selection/AreaPicker';
+import { searchCountries } from '@/src/features/atlas/search';
+import { getAreaCountryIds } from '@/src/features/quiz/areas';
+import { useHasAccess } from '@/src/hooks/useAccess';
+import type { Country } from '@/src/types/country';
+import type { AreaScope } from '@/src/types/quiz';
+
+import { useStyles } from './AtlasScreen-styles';
+import { CountryRow } from './CountryRow';
+import { NoMatches } from './NoMatches';
+
+/** In screen heights. The default of 21 would mount all 197 rows. */
+const RENDER_WINDOW_SIZE = 7;
+const INITIAL_ROW_COUNT = 14;
+
+interface CountryListProps {
+  selectedId: string | null;
+  onCountryPress: (countryId: string) => void;
+}
+
+export function CountryList({ selectedId, onCountryPress }: CountryListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasAccess = useHasAccess();
+  const listRef = useRef<FlatList<Country>>(null);
+  const [query, setQuery] = useState('');
+  const [area, setArea] = useState<AreaScope>({ type: 'world' });
+  const matches = useMemo(() => searchCountries(query), [query]);
+  const visibleCountries = useMemo(() => {
+    const areaCountryIds = new Set(getAreaCountryIds(area));
+    return matches.filter((country) => areaCountryIds.has(country.id));
+  }, [matches, area]);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, area]);
+
+  return (
+    <>
+      <SearchField label={t('atlas.list.search')} value={query} onChangeText={setQuery} />
+      <AreaPicker horizontal value={area} onChange={setArea} />
+      <Card style={styles.listCard}>
+        <FlatList
+          ref={listRef}
+          data={visibleCountries}
+          renderItem={({ item }) => (
+            <CountryRow
+              country={item}
+              isLocked={!hasAccess({ type: 'atlasEntry', countryId: item.id })}
+              isSelected={item.id === selectedId}
+              onPress={onCountryPress}
+            />
+          )}
+          ListEmptyComponent={
+            <NoMatches
+              worldMatchCount={matches.length}
+              onSearchWorld={() => setArea({ type: 'world' })}
+            />
+          }
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={RENDER_WINDOW_SIZE}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.listContent}
+        />
+      </Card>
+    </>
+  );
+}
