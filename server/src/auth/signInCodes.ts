@@ -18,7 +18,7 @@ import {
 import { createSession } from './sessions';
 import { createSignInMail } from './signInMail';
 
-type CodeRow = Selectable<Tables['sign_in_codes']>;
+type CodeRow = Omit<Selectable<Tables['sign_in_codes']>, 'email_hash'>;
 
 interface SignInResult {
   token: string;
@@ -50,7 +50,7 @@ async function lockCodes(transaction: Database, emailHash: Buffer): Promise<Code
   await sql`select pg_advisory_xact_lock(${emailHash.readBigInt64BE()})`.execute(transaction);
   return transaction
     .selectFrom('sign_in_codes')
-    .selectAll()
+    .select(['id', 'code_hash', 'created_at', 'failure_times', 'is_used'])
     .where('email_hash', '=', emailHash)
     .orderBy('id', 'desc')
     .execute();

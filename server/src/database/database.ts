@@ -17,6 +17,15 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 // read_only_sql_transaction, which a former primary reports after a failover.
 const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57|25006)/;
 
+const statementNames = new Map<string, string>();
+
+/** PostgreSQL plans a named statement once for each connection instead of on every request. */
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
 function isOutage(error: unknown): boolean {
   return !(error instanceof DatabaseError) || OUTAGE_SQLSTATE_PATTERN.test(error.code ?? '');
 }
@@ -32,7 +41,7 @@ async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
 
   async function runQuery(text: string, values: unknown[]): Promise<QueryResult> {
     try {
-      return await client.query(text, values);
+      return await client.query({ name: getStatementName(text), text, values });
     } catch (error) {
       if (!isOutage(error)) {
         throw error;

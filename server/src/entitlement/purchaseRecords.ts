@@ -1,4 +1,4 @@
-import type { Updateable } from 'kysely';
+import { CompiledQuery, type Nullable, type Updateable } from 'kysely';
 
 import { lockAccount } from '../auth/accounts';
 import { createUnauthorizedError, hashToken } from '../auth/sessions';
@@ -16,19 +16,23 @@ export interface Purchase {
   nextCheckAt: Date | null;
 }
 
-/** Authenticates `token` and reads its account's purchases in one query: every launch calls it. */
+type JoinedPurchaseRow = Nullable<Omit<Tables['purchases'], 'account_id'>>;
+
+// Constant SQL, because the query builder would be a large part of the cost of GET /entitlement.
+const PURCHASES_BY_TOKEN_SQL = `
+  select store, purchase_id, product_id, purchases.expires_at, next_check_at
+  from sessions left join purchases using (account_id)
+  where token_hash = $1 and sessions.expires_at > $2`;
+
+/** Authenticates `token` and reads its account's purchases in one query. */
 export async function getPurchasesByToken(
   database: Database,
   token: string,
   now: Date,
 ): Promise<Purchase[]> {
-  const rows = await database
-    .selectFrom('sessions')
-    .leftJoin('purchases', 'purchases.account_id', 'sessions.account_id')
-    .select(['store', 'purchase_id', 'product_id', 'purchases.expires_at', 'next_check_at'])
-    .where('token_hash', '=', hashToken(token))
-    .where('sessions.expires_at', '>', now)
-    .execute();
+  const { rows } = await database.executeQuery<JoinedPurchaseRow>(
+    CompiledQuery.raw(PURCHASES_BY_TOKEN_SQL, [hashToken(token), now.toISOString()]),
+  );
   if (rows.length === 0) {
     throw createUnauthorizedError();
   }
