@@ -101,4 +101,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // The data generator's dependencies are installed separately, and only to regenerate data.
+    files: ['tools/data/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
 ]);
