@@ -82,6 +82,7 @@ export function Screen({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.footerScrollView}
             contentContainerStyle={[columnStyle, styles.footer]}
           >
             {footer}

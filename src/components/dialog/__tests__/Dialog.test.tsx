@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { Dialog } from '../Dialog';
+
+function renderDialog() {
+  const onDismiss = jest.fn();
+  render(
+    <Dialog visible title="Title" onDismiss={onDismiss}>
+      {null}
+    </Dialog>,
+  );
+  return onDismiss;
+}
+
+test.each(['requestClose', 'accessibilityEscape'])(
+  'the %s event dismisses the dialog',
+  (eventName) => {
+    const onDismiss = renderDialog();
+    fireEvent(screen.getByText('Title'), eventName);
+
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('the dialog does not grow beyond its content', () => {
+  renderDialog();
+
+  expect(screen.UNSAFE_getByType(ScrollView).props.style).toMatchObject({ flexGrow: 0 });
+});
