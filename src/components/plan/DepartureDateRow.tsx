@@ -34,7 +34,7 @@ export function DepartureDateRow({ date, onChange }: DepartureDateRowProps): Rea
   return (
     <>
       <ListRow
-        icon="calendar"
+        icon="calendar-outline"
         title={t('plan.trip.departure')}
         subtitle={
           departure?.toLocaleDateString(i18n.language, {
@@ -47,7 +47,7 @@ export function DepartureDateRow({ date, onChange }: DepartureDateRowProps): Rea
       />
       {departure && (
         <ListRow
-          icon="close-circle"
+          icon="close-circle-outline"
           title={t('plan.trip.removeDeparture')}
           right={false}
           destructive

@@ -21,7 +21,7 @@ export function TripCountriesRow({ countryIds, onChange }: TripCountriesRowProps
   return (
     <>
       <ListRow
-        icon="flag"
+        icon="flag-outline"
         title={t('plan.trip.countries')}
         subtitle={countryNames || t('plan.trip.noCountries')}
         onPress={() => setIsPickerOpen(true)}

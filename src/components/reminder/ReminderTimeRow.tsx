@@ -28,7 +28,7 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): React
   return (
     <>
       <ListRow
-        icon="time"
+        icon="time-outline"
         title={t('reminders.time')}
         value={
           uses24hourClock

@@ -55,17 +55,18 @@ export function OptionCard({
   );
 }
 
-const useStyles = defineStyles(({ colors, radius, spacing }) => ({
+const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.md,
+    padding: spacing.md + size.border,
     borderRadius: radius.card,
-    borderWidth: 3,
+    borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.indicator },
+  // The thicker border takes its width from the padding, so the content does not move.
+  selected: { padding: spacing.md, borderWidth: 1 + size.border, borderColor: colors.indicator },
   text: { flex: 1 },
 }));

@@ -34,7 +34,7 @@ export function OnboardingStep({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isCompact, isTablet } = useScreenLayout();
+  const { isCompact, isTablet, isTwoColumn } = useScreenLayout();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const step = STEP_NAMES.indexOf(name) + 1;
@@ -49,6 +49,7 @@ export function OnboardingStep({
 
   return (
     <Screen
+      wide
       scrollRef={scrollRef}
       header={
         <ScreenHeader
@@ -63,19 +64,23 @@ export function OnboardingStep({
       }
       footer={footer}
     >
-      <View style={styles.introduction}>
-        <Mascot
-          width={isTablet ? 240 : phoneMascotWidth}
-          mood={step === total ? 'happy' : 'idle'}
-        />
-        <AppText variant={isCompact ? 'heading' : 'title'} role="heading" align="center">
-          {t(`plan.onboarding.${name}.title`)}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {t(`plan.onboarding.${name}.subtitle`)}
-        </AppText>
+      <View style={isTwoColumn && styles.row}>
+        <View style={[styles.introduction, isTwoColumn && styles.column]}>
+          <Mascot
+            width={isTablet ? 240 : phoneMascotWidth}
+            mood={step === total ? 'happy' : 'idle'}
+          />
+          <AppText variant={isCompact ? 'heading' : 'title'} role="heading" align="center">
+            {t(`plan.onboarding.${name}.title`)}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            {t(`plan.onboarding.${name}.subtitle`)}
+          </AppText>
+        </View>
+        <View style={isTwoColumn && styles.column} onLayout={revealFields}>
+          {children}
+        </View>
       </View>
-      <View onLayout={revealFields}>{children}</View>
     </Screen>
   );
 }
