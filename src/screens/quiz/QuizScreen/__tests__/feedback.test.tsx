@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressByRole, enterText } from '@/test/helpers/interactions';
+import { answerQuestions, answerWrongly, readQuestion } from '@/test/helpers/quiz';
+import { renderApp } from '@/test/helpers/renderApp';
+
+async function startCapitalQuestion(countryId, { isTyped = false, ...options } = {}) {
+  const app = await renderApp({
+    plan: { goal: 'trip', targetCountryIds: [countryId] },
+    ...options,
+  });
+  await pressButton(/Capitals/);
+  await pressByRole('radio', /My plan/);
+  if (isTyped) await pressByRole('switch', /Type the answers/);
+  await pressButton('Start 1 question');
+  return app;
+}
+
+it('a wrong answer explains both sides', async () => {
+  const mixUps = [
+    { countryId: 'AUS', skill: 'countryToCapital', chosenId: 'NZL', count: 1, correctStreak: 0 },
+  ];
+  await startCapitalQuestion('AUS', { progress: { mixUps } });
+  await pressButton('Wellington');
+  expect(screen.getByText("It's Canberra")).toBeOnTheScreen();
+  expect(screen.getByText(/^Wellington is the capital of New Zealand\./)).toBeOnTheScreen();
+});
+
+it('feedback includes the capital note', async () => {
+  await startCapitalQuestion('NLD');
+  await pressButton('Amsterdam');
+  expect(
+    screen.getByText(/^Amsterdam is the capital of the Netherlands\..*The Hague/),
+  ).toBeOnTheScreen();
+});
+
+it('a missed new item in coaching gets a teaching card', async () => {
+  await renderApp();
+  await pressButton('Start');
+  const { country } = readQuestion();
+  await answerWrongly();
+  expect(screen.getByText(`Capital: ${country.capital}`)).toBeOnTheScreen();
+});
+
+it.each([
+  [true, [false, true]],
+  [false, []],
+])('with hapticsEnabled %s, answers play %j', async (hapticsEnabled, expected) => {
+  const { services } = await startCapitalQuestion('FRA', { settings: { hapticsEnabled } });
+  await answerQuestions([false, true]);
+  expect(services.haptics.playedFeedback).toEqual(expected);
+});
+
+it.each([
+  ['a free atlas entry', 'FRA', 'France in the atlas', 'Back', "It's Paris"],
+  [
+    'the Paywall of a locked entry',
+    'DEU',
+    'Germany in the atlas, needs Pro',
+    'Close',
+    "It's Berlin",
+  ],
+])(
+  'going back from %s keeps the feedback',
+  async (_, countryId, linkName, backName, expectedTitle) => {
+    await startCapitalQuestion(countryId);
+    await answerWrongly();
+    await pressButton(linkName);
+    expect(screen.queryByText(expectedTitle)).toBeNull();
+    await pressButton(backName);
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
+
+describe('a typed answer', () => {
+  it.each([
+    [' kingstown ', 'Nice!'],
+    ['Kingsstown', "Yes! It's spelled Kingstown"],
+    ['Kingston', /^Kingston is the capital of Jamaica\./],
+  ])('"%s" for Kingstown shows %s', async (text, expected) => {
+    await startCapitalQuestion('VCT', { isTyped: true });
+    await enterText('Type the capital', text);
+    await pressButton('Check');
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('cannot be submitted blank', async () => {
+    await startCapitalQuestion('VCT', { isTyped: true });
+    await enterText('Type the capital', '  ');
+    expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+  });
+
+  it('counts as wrong when skipped', async () => {
+    await startCapitalQuestion('VCT', { isTyped: true });
+    await pressButton("I don't know");
+    expect(screen.getByText("It's Kingstown")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,50 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { setAppState } from '@/test/helpers/device';
+import { pressButton } from '@/test/helpers/interactions';
+import { answerCorrectly, getChoiceTexts, readQuestion } from '@/test/helpers/quiz';
+import { renderApp } from '@/test/helpers/renderApp';
+
+let app;
+
+async function passSeconds(seconds) {
+  app.services.clock.advance({ seconds });
+  // The first wait lets the countdown tick; the second lets the screen act on it.
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await act(() => jest.advanceTimersByTimeAsync(400));
+}
+
+beforeEach(async () => {
+  app = await renderApp({ isPro: true, progress: { timedBests: { world: 12 } } });
+  await pressButton(/Timed/);
+  await pressButton('Start the clock');
+});
+
+it('shows the next question by itself while the last feedback stays', async () => {
+  const { country } = readQuestion();
+  await answerCorrectly();
+  await passSeconds(1);
+  expect(readQuestion().country).not.toBe(country);
+  expect(screen.getByRole('button', { name: `${country.name} in the atlas` })).toBeOnTheScreen();
+});
+
+it.each([
+  ['in the background', () => setAppState('background'), () => setAppState('active')],
+  ['during the leave confirmation', () => pressButton('Close'), () => pressButton('Keep going')],
+  ['in the atlas', () => pressButton(/in the atlas/), () => pressButton('Back')],
+])('pauses with the question hidden %s', async (_, cover, uncover) => {
+  await answerCorrectly();
+  await passSeconds(10);
+  await cover();
+  expect(getChoiceTexts()).toEqual([]);
+  await passSeconds(120);
+  await uncover();
+  expect(screen.getByLabelText('50 seconds left')).toBeOnTheScreen();
+});
+
+it('ends at 0 s with the score and the personal best', async () => {
+  await answerCorrectly();
+  await passSeconds(60);
+  expect(screen.getByText('1 right')).toBeOnTheScreen();
+  expect(screen.getByText('Personal best: 12')).toBeOnTheScreen();
+});
