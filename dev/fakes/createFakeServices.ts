@@ -7,6 +7,7 @@ import { createFakeClock, type FakeClock } from './createFakeClock';
 import { createFakeFiles, type FakeFiles } from './createFakeFiles';
 import { createFakeHaptics, type FakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './createFakeKeyValueStorage';
+import { createFakeLinks, type FakeLinks } from './createFakeLinks';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeReminders, type FakeReminders } from './createFakeReminders';
 import { createFakeScreenReader } from './createFakeScreenReader';
@@ -22,6 +23,7 @@ export interface FakeServices extends Services {
   haptics: FakeHaptics;
   reminders: FakeReminders;
   files: FakeFiles;
+  links: FakeLinks;
   textSharing: FakeTextSharing;
 }
 
@@ -38,6 +40,7 @@ export function createFakeServices(clock: FakeClock = createFakeClock()): FakeSe
     haptics: createFakeHaptics(),
     reminders: createFakeReminders(),
     files: createFakeFiles(),
+    links: createFakeLinks(),
     screenReader: createFakeScreenReader(),
     textSharing: createFakeTextSharing(),
     DateTimePicker: () => null,

@@ -1,12 +1,14 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useStoreState } from '@/src/hooks/useStores';
 import { SignInCodeScreen } from '@/src/screens/account/SignInCodeScreen/SignInCodeScreen';
 import { SignInEmailScreen } from '@/src/screens/account/SignInEmailScreen/SignInEmailScreen';
 import { AboutDataScreen } from '@/src/screens/atlas/AboutDataScreen/AboutDataScreen';
 import { AtlasDetailScreen } from '@/src/screens/atlas/AtlasDetailScreen/AtlasDetailScreen';
+import { CreateClassQuizScreen } from '@/src/screens/classQuiz/CreateClassQuizScreen/CreateClassQuizScreen';
+import { JoinClassQuizScreen } from '@/src/screens/classQuiz/JoinClassQuizScreen/JoinClassQuizScreen';
 import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
 import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
@@ -21,6 +23,7 @@ import { useTheme } from '@/src/theme/ThemeProvider';
 import { createNavigationTheme } from './navigationTheme';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useClassLinks } from './useClassLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -30,17 +33,26 @@ export function RootNavigator(): ReactElement {
   const hasPlan = useStoreState('plan', (state) => state.plan !== null);
   const isSignedIn = useStoreState('account', (state) => state.session !== null);
   const refreshNow = useStoreState('time', (state) => state.refreshNow);
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [hasTabs, setHasTabs] = useState(false);
+  useClassLinks(navigation, hasTabs);
 
   return (
-    <NavigationContainer theme={navigationTheme} onStateChange={refreshNow}>
+    <NavigationContainer ref={navigation} theme={navigationTheme} onStateChange={refreshNow}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasPlan ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              listeners={{ focus: () => setHasTabs(true) }}
+            />
             <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />
             {/* Swipe-back would compete with panning the map. */}
             <Stack.Screen name="Quiz" component={QuizScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Results" component={ResultsScreen} />
+            <Stack.Screen name="JoinClassQuiz" component={JoinClassQuizScreen} />
+            <Stack.Screen name="CreateClassQuiz" component={CreateClassQuizScreen} />
             <Stack.Screen name="AtlasDetail" component={AtlasDetailScreen} />
             <Stack.Screen name="AboutData" component={AboutDataScreen} />
             <Stack.Screen

@@ -18,6 +18,8 @@ export type RootStackParamList = {
   SessionSetup: { mode: SetupMode };
   Quiz: undefined;
   Results: { summary: SessionSummary };
+  JoinClassQuiz: { code: string } | undefined;
+  CreateClassQuiz: undefined;
   AtlasDetail: { countryId: string };
   AboutData: undefined;
   Paywall: { destination: Destination } | undefined;

@@ -7,6 +7,7 @@ import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Links } from './links';
 import type { Network } from './network';
 import type { Reminders } from './reminders';
 import type { ScreenReader } from './screenReader';
@@ -26,6 +27,7 @@ export interface Services {
   haptics: Haptics;
   reminders: Reminders;
   files: Files;
+  links: Links;
   screenReader: ScreenReader;
   textSharing: TextSharing;
   DateTimePicker: DateTimePicker;

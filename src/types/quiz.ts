@@ -1,12 +1,13 @@
 import type { Continent } from './country';
 import type { Topic } from './review';
 
+export const PRACTICE_MODES = ['capital', 'flag', 'map'] as const;
 export const QUESTION_COUNTS = [10, 20, 30] as const;
 export const CAPITAL_DIRECTIONS = ['countryToCapital', 'capitalToCountry', 'both'] as const;
 
 export type QuestionCount = (typeof QUESTION_COUNTS)[number];
 export type CapitalDirection = (typeof CAPITAL_DIRECTIONS)[number];
-export type PracticeMode = 'capital' | 'flag' | 'map';
+export type PracticeMode = (typeof PRACTICE_MODES)[number];
 /** A mode that starts from the Session setup screen. */
 export type SetupMode = PracticeMode | 'timed';
 
@@ -26,14 +27,23 @@ export interface Question extends Topic {
   retryCount: number;
 }
 
-export interface PracticeRequest {
+export interface PracticeOptions {
   mode: PracticeMode;
   /** Applies to capital mode. */
   direction: CapitalDirection;
-  scope: Scope;
   questionCount: QuestionCount;
+}
+
+export interface PracticeRequest extends PracticeOptions {
+  scope: Scope;
   /** Applies to capital and flag modes. */
   isTyped: boolean;
+}
+
+/** What a class code stands for. */
+export interface ClassQuiz extends PracticeOptions {
+  scope: AreaScope;
+  seed: number;
 }
 
 export type SessionRequest =
@@ -44,13 +54,7 @@ export type SessionRequest =
   | { mode: 'placement' }
   | { mode: 'drill'; topics: Topic[] }
   | { mode: 'misses'; questions: Question[] }
-  | {
-      mode: 'class';
-      code: string;
-      quizMode: PracticeMode;
-      scope: AreaScope;
-      questions: Question[];
-    };
+  | { mode: 'class'; quiz: ClassQuiz };
 
 export type LearnerResponse =
   { type: 'country'; countryId: string } | { type: 'text'; text: string } | { type: 'skip' };

@@ -23,10 +23,14 @@ export function hasAccess(destination: Destination, state: AccessState): boolean
     case 'atlasEntry':
       return getCountry(destination.countryId).free;
     case 'sessionSetup':
-      return !PRO_MODES.includes(destination.mode);
+      return !isProMode(destination.mode);
     case 'session':
       return isFreeSession(destination.request, state);
   }
+}
+
+export function isProMode(mode: SessionMode): boolean {
+  return PRO_MODES.includes(mode);
 }
 
 export function getUnlockedSkills(isPro: boolean): readonly Skill[] {
@@ -38,5 +42,5 @@ function isFreeSession(request: SessionRequest, { coachingUsage, now }: AccessSt
     const { coachingUsedToday, remainingCount } = getTodayUsage(coachingUsage, now);
     return coachingUsedToday < FREE_COACHING_SESSIONS_PER_DAY || remainingCount > 0;
   }
-  return !PRO_MODES.includes(request.mode === 'class' ? request.quizMode : request.mode);
+  return !isProMode(request.mode === 'class' ? request.quiz.mode : request.mode);
 }

@@ -30,6 +30,8 @@ function getSessionScope(request: SessionRequest, now: Date): string {
     case 'drill':
     case 'misses':
       return getScopeKey({ type: 'weakSpots' });
+    case 'class':
+      return getScopeKey(request.quiz.scope);
     default:
       return getScopeKey(request.scope);
   }

@@ -1,4 +1,5 @@
 import { formatLocalDate } from '@/src/features/calendar/localDate';
+import { createClassQuestions } from '@/src/features/classQuiz/classQuestions';
 import { selectCoachingTopics } from '@/src/features/coaching/coachingTopics';
 import { selectPlacementTopics } from '@/src/features/coaching/placement';
 import { createDailyQuestions } from '@/src/features/daily/dailyQuiz';
@@ -45,7 +46,7 @@ export function createSessionQuestions(
     case 'misses':
       return request.questions.map((question) => createRetry(question, random));
     case 'class':
-      return request.questions;
+      return createClassQuestions(request.quiz);
     case 'timed':
       return [];
   }

@@ -3,6 +3,7 @@ import achievement from './achievement.json';
 import area from './area.json';
 import atlas from './atlas.json';
 import backup from './backup.json';
+import classQuiz from './classQuiz.json';
 import common from './common.json';
 import daily from './daily.json';
 import diagnostics from './diagnostics.json';
@@ -25,6 +26,7 @@ export const en = {
   area,
   atlas,
   backup,
+  classQuiz,
   common,
   daily,
   diagnostics,

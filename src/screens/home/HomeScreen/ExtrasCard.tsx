@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import type { Learner } from '@/src/types/learner';
 
 export function ExtrasCard({ learner }: { learner: Learner }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openDestination = useOpenDestination();
   const hasPlacement = useMemo(() => selectPlacementTopics(learner).length > 0, [learner]);
 
@@ -22,6 +24,12 @@ export function ExtrasCard({ learner }: { learner: Learner }): ReactElement {
           onPress={() => openDestination({ type: 'session', request: { mode: 'placement' } })}
         />
       )}
+      <ListRow
+        icon="people-outline"
+        title={t('mode.class')}
+        subtitle={t('classQuiz.hint')}
+        onPress={() => navigation.navigate('JoinClassQuiz')}
+      />
     </Card>
   );
 }

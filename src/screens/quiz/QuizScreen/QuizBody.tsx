@@ -65,7 +65,8 @@ export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElem
 }
 
 function getOpeningFrame(request: SessionRequest, question: Question): string {
-  const hasRegion = 'scope' in request && request.scope.type === 'region';
+  const options = request.mode === 'class' ? request.quiz : request;
+  const hasRegion = 'scope' in options && options.scope.type === 'region';
   const { region, continent } = getCountry(question.countryId);
   return hasRegion ? region : continent;
 }

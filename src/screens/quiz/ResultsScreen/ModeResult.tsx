@@ -8,6 +8,7 @@ import { getDailyResult } from '@/src/features/daily/dailyResults';
 import type { SessionSummary } from '@/src/features/quiz/summary';
 import { useProgress } from '@/src/hooks/useProgress';
 
+import { ClassResult } from './ClassResult';
 import { HighlightCard } from './HighlightCard';
 import { PlacementResult } from './PlacementResult';
 
@@ -39,6 +40,8 @@ export function ModeResult({ summary }: { summary: SessionSummary }): ReactEleme
       );
     case 'placement':
       return <PlacementResult answers={session.answers} />;
+    case 'class':
+      return <ClassResult quiz={request.quiz} score={score} total={summary.total} />;
     default:
       return null;
   }

@@ -7,5 +7,5 @@ import { TimedSetup } from './TimedSetup';
 
 export function SessionSetupScreen({ route }: RootScreenProps<'SessionSetup'>): ReactElement {
   const { mode } = route.params;
-  return mode === 'timed' ? <TimedSetup /> : <PracticeSetup mode={mode} />;
+  return mode === 'timed' ? <TimedSetup /> : <PracticeSetup key={mode} mode={mode} />;
 }

@@ -1,0 +1,32 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { findLinkedCode } from '@/src/features/classQuiz/classLink';
+import { useServices } from '@/src/hooks/useStores';
+
+import type { RootStackParamList } from './routes';
+
+/**
+ * Opens class quiz links, holding one back until `canNavigate`. The navigator has no `linking`
+ * configuration, so that no URL can open another route and bypass the access check.
+ */
+export function useClassLinks(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  canNavigate: boolean,
+): void {
+  const { links } = useServices();
+  const [params, setParams] = useState<{ code: string } | null>(null);
+
+  useEffect(
+    () =>
+      links.subscribe((url) => {
+        const code = findLinkedCode(url);
+        if (code) setParams({ code });
+      }),
+    [links],
+  );
+
+  useEffect(() => {
+    if (params && canNavigate) navigation.navigate('JoinClassQuiz', params);
+  }, [navigation, params, canNavigate]);
+}

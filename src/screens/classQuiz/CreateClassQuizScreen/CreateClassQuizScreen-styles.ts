@@ -1,0 +1,6 @@
+import { defineStyles } from '@/src/theme/defineStyles';
+
+export const useStyles = defineStyles(({ spacing }) => ({
+  notice: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  noticeText: { flex: 1 },
+}));
