@@ -46,7 +46,7 @@ export class BackupError extends Error {
 const headerSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
 
 const backupSchema: v.GenericSchema<unknown, Backup> = v.object({
-  version: v.picklist([BACKUP_VERSION]),
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
   exportedAt: dateTimeSchema,
   plan: planSchema,
   progress: v.pipe(
