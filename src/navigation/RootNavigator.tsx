@@ -9,6 +9,7 @@ import { AboutDataScreen } from '@/src/screens/atlas/AboutDataScreen/AboutDataSc
 import { AtlasDetailScreen } from '@/src/screens/atlas/AtlasDetailScreen/AtlasDetailScreen';
 import { CreateClassQuizScreen } from '@/src/screens/classQuiz/CreateClassQuizScreen/CreateClassQuizScreen';
 import { JoinClassQuizScreen } from '@/src/screens/classQuiz/JoinClassQuizScreen/JoinClassQuizScreen';
+import { LicensesScreen } from '@/src/screens/legal/LicensesScreen/LicensesScreen';
 import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
 import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Terms" component={TermsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -29,6 +29,7 @@ export type RootStackParamList = {
   Diagnostics: undefined;
   Privacy: undefined;
   Terms: undefined;
+  Licenses: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

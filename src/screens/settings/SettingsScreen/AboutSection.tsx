@@ -15,6 +15,11 @@ export function AboutSection(): ReactElement {
   return (
     <SettingsSection title={t('settings.about.title')}>
       <ListRow
+        icon="earth-outline"
+        title={t('atlas.about.title')}
+        onPress={() => navigation.navigate('AboutData')}
+      />
+      <ListRow
         icon="shield-checkmark-outline"
         title={t('legal.privacy.title')}
         onPress={() => navigation.navigate('Privacy')}
@@ -23,6 +28,11 @@ export function AboutSection(): ReactElement {
         icon="document-text-outline"
         title={t('legal.terms.title')}
         onPress={() => navigation.navigate('Terms')}
+      />
+      <ListRow
+        icon="code-slash-outline"
+        title={t('legal.licenses.title')}
+        onPress={() => navigation.navigate('Licenses')}
       />
       <ListRow
         accessible

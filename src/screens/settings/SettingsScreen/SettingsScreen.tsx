@@ -5,8 +5,8 @@ import { TabHeader } from '@/src/components/header/TabHeader';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
 
-import { AccountSection } from './AccountSection';
 import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection/DataSection';
 import { DiagnosticsSection } from './DiagnosticsSection';
