@@ -1,16 +1,15 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
-import { Circle } from 'react-native-svg';
 
 import { getCountry } from '@/src/data/countries';
-import { getMarkers } from '@/src/features/map/anchors';
 import { getFocusCamera, getLocatorCamera } from '@/src/features/map/framing';
 import { useMapText } from '@/src/hooks/useMapText';
 import { useTheme } from '@/src/theme/ThemeProvider';
 import type { Size } from '@/src/types/map';
 
 import { LandLayer } from './LandLayer';
+import { LocatorMarkers } from './LocatorMarkers';
 import { MapLabels } from './MapLabels';
 import { MapSurface } from './MapSurface';
 
@@ -19,10 +18,6 @@ interface LocatorMapProps {
   countryIds: readonly string[];
   showNames?: boolean;
 }
-
-const DOT_RADIUS_POINTS = 5;
-const RING_RADIUS_POINTS = 14;
-const STROKE_WIDTH_POINTS = 1.5;
 
 /** Highlights countries within their region; not interactive. It fills its parent. */
 export function LocatorMap({ countryIds, showNames = false }: LocatorMapProps): ReactElement {
@@ -55,28 +50,14 @@ function LocatorLayers({
       ? getLocatorCamera(countryIds[0], viewport)
       : getFocusCamera(countryIds, viewport);
   const labelCamera = useDerivedValue(() => camera);
-  const { unitsPerPoint } = camera;
   const fills = Object.fromEntries(
     countryIds.map((id, index) => [id, index === 0 ? colors.primary : colors.accent]),
   );
-  const markers = getMarkers(unitsPerPoint).filter(({ countryId }) => countryId in fills);
-  const stroke = { stroke: colors.textHeading, strokeWidth: STROKE_WIDTH_POINTS * unitsPerPoint };
 
   return (
     <>
       <LandLayer camera={camera} size={viewport} fills={fills}>
-        {markers.map(({ countryId, x, y }) => (
-          <Fragment key={`${x} ${y}`}>
-            <Circle cx={x} cy={y} r={RING_RADIUS_POINTS * unitsPerPoint} fill="none" {...stroke} />
-            <Circle
-              cx={x}
-              cy={y}
-              r={DOT_RADIUS_POINTS * unitsPerPoint}
-              fill={fills[countryId]}
-              {...stroke}
-            />
-          </Fragment>
-        ))}
+        <LocatorMarkers camera={camera} viewport={viewport} fills={fills} />
       </LandLayer>
       {showNames && (
         <MapLabels

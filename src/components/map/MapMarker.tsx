@@ -32,7 +32,8 @@ export const MapMarker = memo(function MapMarker({
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = toScreenPoint(anchor, camera.get(), viewport);
-    const scale = clamp(FULL_SIZE_UNITS_PER_POINT / camera.get().unitsPerPoint, MIN_SCALE, 1);
+    const minScale = isEmphasized ? 1 : MIN_SCALE;
+    const scale = clamp(FULL_SIZE_UNITS_PER_POINT / camera.get().unitsPerPoint, minScale, 1);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 

@@ -11,8 +11,19 @@ import { clamp, clampCamera, fitCamera } from './camera';
 const LABEL_CLEARANCE_POINTS = 60;
 const MIN_ANCHOR_GAP_POINTS = 40;
 
-function getMainBounds(countryIds: readonly string[]): BoundingBox {
-  return mergeBounds(countryIds.map((id) => getTerritory(id).mainBounds));
+/** In world map units. Fitting all of Russia beside Estonia would make Estonia a speck. */
+const MAX_CORE_RADIUS = 400;
+
+/** Returns the part of the country's main territory that is near its anchor. */
+function getCoreBounds(countryId: string): BoundingBox {
+  const [minX, minY, maxX, maxY] = getTerritory(countryId).mainBounds;
+  const { x, y } = getMainAnchor(countryId);
+  return [
+    Math.max(minX, x - MAX_CORE_RADIUS),
+    Math.max(minY, y - MAX_CORE_RADIUS),
+    Math.min(maxX, x + MAX_CORE_RADIUS),
+    Math.min(maxY, y + MAX_CORE_RADIUS),
+  ];
 }
 
 function getRegionBounds(countryId: string): BoundingBox {
@@ -29,7 +40,8 @@ export function getFrameCamera(frame: string, viewport: Size): Camera {
  */
 export function getFocusCamera(countryIds: readonly string[], viewport: Size): Camera {
   const [firstId, ...otherIds] = countryIds;
-  const fitted = fitCamera(getMainBounds(countryIds), viewport, LABEL_CLEARANCE_POINTS);
+  const bounds = mergeBounds([getTerritory(firstId).mainBounds, ...otherIds.map(getCoreBounds)]);
+  const fitted = fitCamera(bounds, viewport, LABEL_CLEARANCE_POINTS);
   const preferredUnitsPerPoint = Math.min(
     fitCamera(getRegionBounds(firstId), viewport).unitsPerPoint,
     ...otherIds.map(
@@ -42,7 +54,7 @@ export function getFocusCamera(countryIds: readonly string[], viewport: Size): C
 
 /** Shows `countryId` with its region, shifted if its label or marker would be cut off. */
 export function getLocatorCamera(countryId: string, viewport: Size): Camera {
-  const bounds = mergeBounds([getRegionBounds(countryId), getMainBounds([countryId])]);
+  const bounds = mergeBounds([getRegionBounds(countryId), getTerritory(countryId).mainBounds]);
   const { x, y, unitsPerPoint } = fitCamera(bounds, viewport);
   const anchor = getMainAnchor(countryId);
   const clampAxis = (center: number, anchorPosition: number, length: number): number => {

@@ -28,7 +28,7 @@ const FRAME_EXTENTS: Record<string, Extent> = {
   'Western Asia': [24, 11, 63, 45],
   'Eastern Europe': [4, 40, 48, 61],
   'Northern Europe': [-25, 49, 34, 72],
-  'Southern Europe': [-12, 27, 30, 48],
+  'Southern Europe': [-19, 33, 29, 48],
   'Western Europe': [-6, 41, 18, 56],
   Caribbean: [-85, 9, -58, 28],
   'North and Central America': [-122, 5, -62, 62],

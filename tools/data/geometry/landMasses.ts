@@ -12,7 +12,7 @@ export const EARTH_RADIUS_KM = 6371;
 const DEFAULT_MAX_GAP_KM = 300;
 
 const MAX_GAP_KM_OVERRIDES: Record<string, number> = {
-  FSM: 800,
+  FSM: 1_300,
   MHL: 400,
   MYS: 700,
   PLW: 100,

@@ -19,8 +19,8 @@ const SURROUNDING_TOLERANCE = 3.5;
 /** Keeps the strokes of clipped edges out of view. */
 const CLIP_MARGIN = 4;
 
-/** The Vatican has no area in the source data, so its map is a marker on the map of Italy. */
-const FRAMED_COUNTRY_OVERRIDES: Record<string, string> = { VAT: 'ITA' };
+/** The source has only placeholder shapes for these, so each is a marker on its neighbor's map. */
+const FRAMED_COUNTRY_OVERRIDES: Record<string, string> = { MCO: 'FRA', VAT: 'ITA' };
 
 function fitProjection(landMasses: Polygon[]): GeoProjection {
   const territory = { type: 'GeometryCollection' as const, geometries: landMasses };

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Circle } from 'react-native-svg';
+import { Circle, Text } from 'react-native-svg';
 
 import { palettes } from '@/src/theme/palettes';
 import { getDrawnFill, layOutMap } from '@/test/helpers/mapGestures';
@@ -55,7 +55,8 @@ test('CountryOutlineMap labels the capital', async () => {
   render(<CountryOutlineMap countryId="NLD" />);
   await layOutMap({ width: 300, height: 200 });
 
-  expect(
-    screen.getByRole('img', { name: 'Map of the Netherlands with Amsterdam marked' }),
-  ).toHaveTextContent('Amsterdam');
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Map of the Netherlands with Amsterdam marked',
+  );
+  expect(screen.UNSAFE_getAllByType(Text)[0].props.children).toBe('Amsterdam');
 });
