@@ -34,15 +34,18 @@ export function parseRing(ringPath: string): Ring {
 
 /** Ray casting: a point is inside when a ray to its right crosses an odd number of edges. */
 export function isInsideRing(ring: Ring, { x, y }: Point): boolean {
+  const pointCount = ring.length;
   let isInside = false;
-  let start = ring[ring.length - 1];
-  for (let index = 0; index < ring.length; index += 1) {
+  let wasBelow = ring[pointCount - 1].y > y;
+  for (let index = 0; index < pointCount; index += 1) {
+    const isBelow = ring[index].y > y;
+    if (isBelow === wasBelow) continue;
+    wasBelow = isBelow;
+
+    const start = ring[(index + pointCount - 1) % pointCount];
     const end = ring[index];
-    if (start.y > y !== end.y > y) {
-      const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
-      if (x < crossingX) isInside = !isInside;
-    }
-    start = end;
+    const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+    if (x < crossingX) isInside = !isInside;
   }
   return isInside;
 }

@@ -7,13 +7,13 @@ import { getBounds, intersectsBounds } from './bounds';
 import { WORLD_SIZE } from './projection';
 import { parseRing, splitPath } from './rings';
 
-interface ParsedRing {
+export interface ParsedRing {
   path: string;
   points: Ring;
   bounds: BoundingBox;
 }
 
-export interface Shape {
+interface Shape {
   /** `null` for the land that belongs to none of the countries. */
   countryId: string | null;
   bounds: BoundingBox;
