@@ -60,7 +60,7 @@ function getReasonText(destination: Destination | undefined, t: TFunction): stri
       return getModeReasonText(destination.mode, t);
     case 'session': {
       const { request } = destination;
-      return getModeReasonText(request.mode === 'class' ? request.quizMode : request.mode, t);
+      return getModeReasonText(request.mode === 'class' ? request.quiz.mode : request.mode, t);
     }
     default:
       return t('subscription.reason.general');
