@@ -26,14 +26,20 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useScreenLayout();
+  // On a small phone the title moves to the header, so the field stays above the keyboard.
+  const header = <ScreenHeader title={isCompact ? title : undefined} onBack={navigation.goBack} />;
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />} footer={!isTablet && submitButton}>
+    <Screen header={header} footer={!isTablet && submitButton}>
       <View style={styles.introduction}>
-        {!isCompact && <Mascot mood={hasError ? 'surprised' : 'idle'} width={110} />}
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
+        {!isCompact && (
+          <>
+            <Mascot mood={hasError ? 'surprised' : 'idle'} width={110} />
+            <AppText variant="heading" role="heading" align="center">
+              {title}
+            </AppText>
+          </>
+        )}
         <AppText color="textMuted" align="center" style={styles.message}>
           {message}
         </AppText>

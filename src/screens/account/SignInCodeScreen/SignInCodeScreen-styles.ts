@@ -7,4 +7,5 @@ export const useStyles = defineStyles(({ spacing, typography }) => ({
     letterSpacing: spacing.sm,
     textAlign: 'center',
   },
+  countdown: { paddingVertical: spacing.md },
 }));

@@ -34,7 +34,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
     }
     setErrorText(null);
     await signIn(email, submittedCode);
-    showToast(t('account.signedInAs', { email }), 'success');
+    showToast(t('account.signedIn'), 'success');
   }, showError);
 
   const resendAction = useAsyncAction(async () => {

@@ -156,7 +156,7 @@ describe('the code screen', () => {
 
     await advanceSeconds(clock, 15);
 
-    expect(screen.getByRole('button', { name: 'New code in 45 seconds' })).toBeDisabled();
+    expect(screen.getByText('Ask for a new code in 45 seconds')).toBeVisible();
   });
 
   test('sends a new code after a minute', async () => {

@@ -6,7 +6,7 @@ export const useStyles = defineStyles(({ size, spacing }) => ({
   iconRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconRowText: { flex: 1 },
   // About as tall as two options, so the layout barely moves when the prices arrive.
-  placeholder: { minHeight: 116, alignItems: 'center', justifyContent: 'center' },
+  placeholder: { minHeight: 124, alignItems: 'center', justifyContent: 'center' },
   actions: { marginTop: 'auto', gap: spacing.md },
   legalLinks: { flexDirection: 'row', justifyContent: 'center' },
   link: {
