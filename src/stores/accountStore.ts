@@ -62,6 +62,7 @@ export function createAccountStore(
     const proof = await billing.getPurchaseProof();
     if (proof && isCurrentSession(session)) {
       await updateEntitlement('account', () => accountApi.submitPurchase(token, proof));
+      store.setState({ isPurchaseClaimed: false });
     }
   }
 

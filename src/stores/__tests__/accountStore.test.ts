@@ -1,5 +1,6 @@
 import { createFakeKeyValueStorage } from '@/dev/fakes/createFakeKeyValueStorage';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { AccountApiError } from '@/src/services/accountApi';
 import { flushWrites } from '@/test/helpers/stores';
 import {
   createSecondDeviceServices,
@@ -65,6 +66,17 @@ describe('purchase submission', () => {
 
     expect(getAccount().isPurchaseClaimed).toBe(true);
     expect(isPro()).toBe(true);
+  });
+
+  test('an accepted submission clears isPurchaseClaimed', async () => {
+    const { services, getAccount, signIn } = await launchSubscribedDevice();
+    const conflictError = new AccountApiError('purchase_claimed', 'status 409');
+    jest.spyOn(services.accountApi, 'submitPurchase').mockRejectedValueOnce(conflictError);
+    await signIn();
+
+    await getAccount().syncAccountEntitlement();
+
+    expect(getAccount().isPurchaseClaimed).toBe(false);
   });
 });
 
