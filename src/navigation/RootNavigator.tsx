@@ -14,6 +14,8 @@ import { PrivacyScreen } from '@/src/screens/legal/PrivacyScreen/PrivacyScreen';
 import { TermsScreen } from '@/src/screens/legal/TermsScreen/TermsScreen';
 import { OnboardingScreen } from '@/src/screens/plan/OnboardingScreen/OnboardingScreen';
 import { PlanEditScreen } from '@/src/screens/plan/PlanEditScreen/PlanEditScreen';
+import { MasteryMapScreen } from '@/src/screens/progress/MasteryMapScreen/MasteryMapScreen';
+import { MixUpScreen } from '@/src/screens/progress/MixUpScreen/MixUpScreen';
 import { QuizScreen } from '@/src/screens/quiz/QuizScreen/QuizScreen';
 import { ResultsScreen } from '@/src/screens/quiz/ResultsScreen/ResultsScreen';
 import { SessionSetupScreen } from '@/src/screens/quiz/SessionSetupScreen/SessionSetupScreen';
@@ -61,6 +63,8 @@ export function RootNavigator(): ReactElement {
               component={PaywallScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
+            <Stack.Screen name="MasteryMap" component={MasteryMapScreen} />
+            <Stack.Screen name="MixUp" component={MixUpScreen} />
             <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SessionSummary } from '@/src/features/quiz/summary';
 import type { Destination } from '@/src/types/destination';
-import type { SetupMode } from '@/src/types/quiz';
+import type { AreaScope, SetupMode } from '@/src/types/quiz';
 
 export type TabParamList = {
   Home: undefined;
@@ -23,6 +23,8 @@ export type RootStackParamList = {
   AtlasDetail: { countryId: string };
   AboutData: undefined;
   Paywall: { destination: Destination } | undefined;
+  MasteryMap: { area: AreaScope };
+  MixUp: { countryIds: [string, string] };
   PlanEdit: undefined;
   SignInEmail: undefined;
   SignInCode: { email: string };

@@ -12,6 +12,7 @@ import legal from './legal.json';
 import map from './map.json';
 import mode from './mode.json';
 import plan from './plan.json';
+import progress from './progress.json';
 import quiz from './quiz.json';
 import reminders from './reminders.json';
 import results from './results.json';
@@ -35,6 +36,7 @@ export const en = {
   map,
   mode,
   plan,
+  progress,
   quiz,
   reminders,
   results,

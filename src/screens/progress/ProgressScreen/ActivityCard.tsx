@@ -1,0 +1,59 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subMonths } from 'date-fns/subMonths';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/src/components/button/IconButton';
+import { Card } from '@/src/components/card/Card';
+import { AppText } from '@/src/components/text/AppText';
+import { SectionLabel } from '@/src/components/text/SectionLabel';
+import { formatLocalDate } from '@/src/features/calendar/localDate';
+import { QUESTIONS_PER_MINUTE } from '@/src/features/coaching/coachingUsage';
+import { countEarlierMonths, getActivityMonth } from '@/src/features/progress/activityMonth';
+import type { Learner } from '@/src/types/learner';
+
+import { ActivityGrid } from './ActivityGrid';
+import { useStyles } from './ProgressScreen-styles';
+
+export function ActivityCard({ learner }: { learner: Learner }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [monthsAgo, setMonthsAgo] = useState(0);
+  const { plan, progress, now } = learner;
+  const month = subMonths(startOfMonth(now), monthsAgo);
+  const { weeks, activeDayCount, answerCount } = getActivityMonth(progress.activity, month);
+  const answers = t('progress.activity.answers', { count: answerCount });
+
+  return (
+    <Card style={styles.columnCard}>
+      <SectionLabel>{t('progress.activity.title')}</SectionLabel>
+      <View style={styles.monthHeader}>
+        <View accessible aria-live="polite" style={styles.rowFill}>
+          <AppText variant="cardTitle">{t('progress.activity.month', { date: month })}</AppText>
+          <AppText variant="caption">
+            {t('progress.activity.summary', { answers, count: activeDayCount })}
+          </AppText>
+        </View>
+        <IconButton
+          icon="chevron-back"
+          label={t('progress.activity.previousMonth')}
+          disabled={monthsAgo >= countEarlierMonths(progress.activity, now)}
+          onPress={() => setMonthsAgo(monthsAgo + 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t('progress.activity.nextMonth')}
+          disabled={monthsAgo === 0}
+          onPress={() => setMonthsAgo(monthsAgo - 1)}
+        />
+      </View>
+      <ActivityGrid
+        weeks={weeks}
+        monthName={t('progress.activity.monthName', { date: month })}
+        today={formatLocalDate(now)}
+        goalAnswerCount={plan.dailyMinutes * QUESTIONS_PER_MINUTE}
+      />
+    </Card>
+  );
+}

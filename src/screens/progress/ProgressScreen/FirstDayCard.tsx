@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/button/Button';
+import { Card } from '@/src/components/card/Card';
+import { Mascot } from '@/src/components/mascot/Mascot';
+import { AppText } from '@/src/components/text/AppText';
+import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+
+import { useStyles } from './ProgressScreen-styles';
+
+export function FirstDayCard(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isTwoColumn } = useScreenLayout();
+  const openDestination = useOpenDestination();
+
+  return (
+    <Card style={styles.columnCard}>
+      <View style={[styles.row, styles.cardBody]}>
+        <Mascot mood="happy" width={isTwoColumn ? 150 : 72} />
+        <View style={styles.rowFill}>
+          <AppText variant="cardTitle" role="heading">
+            {t('progress.firstDay.title')}
+          </AppText>
+          <AppText color="textMuted">{t('progress.firstDay.message')}</AppText>
+        </View>
+      </View>
+      <Button
+        label={t('progress.firstDay.start')}
+        onPress={() => openDestination({ type: 'session', request: { mode: 'coaching' } })}
+      />
+    </Card>
+  );
+}
