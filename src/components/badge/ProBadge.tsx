@@ -6,16 +6,18 @@ import { Icon } from '@/src/components/icon/Icon';
 import { AppText } from '@/src/components/text/AppText';
 import { defineStyles } from '@/src/theme/defineStyles';
 
-export function ProBadge(): ReactElement {
+export function ProBadge({ iconOnly = false }: { iconOnly?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View style={styles.badge}>
+    <View accessible aria-label={t('common.pro')} style={styles.badge}>
       <Icon name="lock-closed" size={13} />
-      <AppText variant="label" color="textHeading">
-        {t('common.pro')}
-      </AppText>
+      {!iconOnly && (
+        <AppText variant="label" color="textHeading">
+          {t('common.pro')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Random } from '@/src/features/random/random';
-import { findItem } from '@/src/features/review/topics';
+import { findItem, getItemId } from '@/src/features/review/topics';
 import { getTimedTopics, pickTimedTopic } from '@/src/features/timed/timedTopics';
 import { applyPenalty, getRemainingMs, startTimer, type Timer } from '@/src/features/timed/timer';
 import type { Learner } from '@/src/types/learner';
@@ -57,6 +57,18 @@ export function startRun(
 
 export function getCurrentQuestion(run: QuizRun): Question {
   return run.questions[run.questionIndex];
+}
+
+/** Counts planned questions only, so that a retry changes neither number. */
+export function getPosition({ questions, questionIndex }: QuizRun): {
+  number: number;
+  total: number;
+} {
+  const countTopics = (topics: Topic[]): number => new Set(topics.map(getItemId)).size;
+  return {
+    number: countTopics(questions.slice(0, questionIndex + 1)),
+    total: countTopics(questions),
+  };
 }
 
 /** Returns the feedback on the current question, or `null` while it is unanswered. */

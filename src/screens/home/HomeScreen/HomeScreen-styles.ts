@@ -15,5 +15,5 @@ export const useStyles = defineStyles(({ spacing }) => ({
   modeCard: { flexGrow: 1, flexBasis: '40%', gap: 0 },
   fullWidthModeCard: { flexBasis: '100%' },
   modeTitle: { marginTop: spacing.sm },
-  modeBadge: { position: 'absolute', top: spacing.md, right: spacing.sm },
+  modeBadge: { position: 'absolute', top: spacing.lg, right: spacing.md },
 }));

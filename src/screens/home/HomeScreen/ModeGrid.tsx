@@ -25,7 +25,7 @@ const MODES: { mode: SetupMode; icon: IconName }[] = [
 export function ModeGrid(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useScreenLayout();
+  const { isCompact, isLargeText } = useScreenLayout();
   const openDestination = useOpenDestination();
   const hasAccess = useHasAccess();
 
@@ -46,7 +46,7 @@ export function ModeGrid(): ReactElement {
             <AppText variant="caption">{t(`home.modeHint.${mode}`)}</AppText>
             {!hasAccess({ type: 'sessionSetup', mode }) && (
               <View style={styles.modeBadge}>
-                <ProBadge />
+                <ProBadge iconOnly={isCompact} />
               </View>
             )}
           </Card>

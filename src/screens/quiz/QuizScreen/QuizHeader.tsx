@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ScreenHeader } from '@/src/components/header/ScreenHeader';
 import { ProgressBar } from '@/src/components/stats/ProgressBar';
 import { AppText } from '@/src/components/text/AppText';
-import type { QuizRun } from '@/src/features/quiz/quizRun';
+import { getPosition, type QuizRun } from '@/src/features/quiz/quizRun';
 
 import { Countdown } from './Countdown';
 import { useStyles } from './QuizScreen-styles';
@@ -18,7 +18,7 @@ interface QuizHeaderProps {
 export function QuizHeader({ run, onClose }: QuizHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const position = { number: run.questionIndex + 1, total: run.questions.length };
+  const position = getPosition(run);
 
   return (
     <ScreenHeader onClose={onClose}>
@@ -27,7 +27,7 @@ export function QuizHeader({ run, onClose }: QuizHeaderProps): ReactElement {
       ) : (
         <View style={styles.row}>
           <ProgressBar
-            progress={run.feedbackLog.length / position.total}
+            progress={run.feedbackLog.length / run.questions.length}
             label={t('quiz.positionLabel', position)}
             style={styles.fill}
           />

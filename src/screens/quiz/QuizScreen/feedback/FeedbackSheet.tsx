@@ -24,12 +24,17 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
   const { isCompact, isLargeText, isTwoColumn } = useScreenLayout();
   const { title, detail } = useFeedbackText(feedback);
   const { question, chosenId, correct } = feedback;
+  const comparedFlagId = question.skill === 'flag' && !correct ? chosenId : null;
+  const pictureWidth = isCompact ? 52 : 72;
 
   return (
     <View style={isTwoColumn ? styles.twoColumnSheet : styles.sheet}>
       <View style={[styles.row, isTwoColumn && styles.fill]}>
-        {!isLargeText && (
-          <Mascot width={isCompact ? 52 : 76} mood={correct ? 'happy' : 'surprised'} />
+        {comparedFlagId && (
+          <Flag countryId={comparedFlagId} width={pictureWidth} height={pictureWidth} labelled />
+        )}
+        {!comparedFlagId && !isLargeText && (
+          <Mascot width={pictureWidth} mood={correct ? 'happy' : 'surprised'} />
         )}
         <View style={styles.fill}>
           <AppText
@@ -42,9 +47,6 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
             {detail}
           </AppText>
         </View>
-        {question.skill === 'flag' && !correct && chosenId && (
-          <Flag countryId={chosenId} width={64} height={44} labelled />
-        )}
       </View>
       <View style={[styles.actions, isTwoColumn && styles.fill]}>
         <AtlasButton countryId={question.countryId} />

@@ -37,7 +37,7 @@ export function FeedbackStrip({ feedbackLog }: { feedbackLog: Feedback[] }): Rea
 
 function LastFeedback({ feedback }: { feedback: Feedback }): ReactElement {
   const styles = useStyles();
-  const { title, detail } = useFeedbackText(feedback);
+  const { title, fact } = useFeedbackText(feedback);
 
   return (
     <>
@@ -45,11 +45,9 @@ function LastFeedback({ feedback }: { feedback: Feedback }): ReactElement {
         <AppText variant="bodyStrong" color={feedback.correct ? 'textSuccess' : 'textError'}>
           {title}
         </AppText>
-        <AppText variant="caption" numberOfLines={3}>
-          {detail}
-        </AppText>
+        <AppText variant="caption">{fact}</AppText>
       </View>
-      <AtlasButton countryId={feedback.question.countryId} />
+      <AtlasButton iconOnly countryId={feedback.question.countryId} />
     </>
   );
 }

@@ -11,6 +11,8 @@ import { useMapText } from '@/src/hooks/useMapText';
 interface FeedbackText {
   title: string;
   detail: string;
+  /** The right answer as a sentence that needs no prompt beside it. */
+  fact: string;
 }
 
 /** Words the feedback on an answer, and announces it to screen readers. */
@@ -20,6 +22,7 @@ export function useFeedbackText(feedback: Feedback): FeedbackText {
   const { question, chosenId, correct, isMisspelled, willRetry } = feedback;
   const { countryId, skill, format } = question;
   const facts = getFacts(countryId);
+  const fact = t(`quiz.feedback.fact.${skill}`, facts);
   const note = CAPITAL_SKILLS.includes(skill) ? getCountry(countryId).capitalNote : null;
 
   function getTitle(): string {
@@ -32,7 +35,7 @@ export function useFeedbackText(feedback: Feedback): FeedbackText {
   }
 
   function listSentences(): (string | null)[] {
-    if (correct || !chosenId) return [t(`quiz.feedback.fact.${skill}`, facts), note];
+    if (correct || !chosenId) return [fact, note];
     // The note follows the title; after the chosen country's fact it would read as being about that one.
     return [
       note,
@@ -51,7 +54,7 @@ export function useFeedbackText(feedback: Feedback): FeedbackText {
       detail,
     }),
   );
-  return { title, detail };
+  return { title, detail, fact };
 }
 
 function getFacts(countryId: string): { name: string; capital: string; region: string } {
