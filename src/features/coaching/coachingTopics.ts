@@ -8,7 +8,7 @@ import { getCoachingQuestionCount } from './coachingUsage';
 import { sortForTeaching } from './teachingOrder';
 
 /** Without this limit, the daily quiz's countries crowd the plan out of coaching. */
-const MAX_OUTSIDE_PLAN_SHARE = 0.25;
+export const MAX_OUTSIDE_PLAN_SHARE = 0.25;
 
 /** Selects due items, then the plan's unseen topics, then its least recently answered items. */
 export function selectCoachingTopics(learner: Learner): Topic[] {

@@ -7,6 +7,7 @@ import classQuiz from './classQuiz.json';
 import common from './common.json';
 import daily from './daily.json';
 import diagnostics from './diagnostics.json';
+import forecast from './forecast.json';
 import home from './home.json';
 import legal from './legal.json';
 import map from './map.json';
@@ -31,6 +32,7 @@ export const en = {
   common,
   daily,
   diagnostics,
+  forecast,
   home,
   legal,
   map,

@@ -12,6 +12,7 @@ import type { Destination } from '@/src/types/destination';
 import type { Learner } from '@/src/types/learner';
 
 import { useStyles } from './HomeScreen-styles';
+import { PlanForecast } from './PlanForecast';
 import { PlanProgress } from './PlanProgress';
 
 const COACHING: Destination = { type: 'session', request: { mode: 'coaching' } };
@@ -34,6 +35,7 @@ export function CoachingCard({ learner }: { learner: Learner }): ReactElement {
       </AppText>
       <AppText color="textMuted">{t(`home.coaching.${status}.summary`, counts)}</AppText>
       <PlanProgress learner={learner} />
+      <PlanForecast learner={learner} />
       <Button
         label={t(`home.coaching.${status}.action`)}
         icon={hasAccess(COACHING) ? undefined : 'lock-closed'}

@@ -1,0 +1,141 @@
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import fc from 'fast-check';
+
+import { formatLocalDate } from '@/src/features/calendar/localDate';
+import { getAreaCountryIds } from '@/src/features/quiz/areas';
+import { createItem, createLearner, NOW } from '@/test/helpers/builders';
+
+import { getForecast } from '../forecast';
+
+const AFRICA_IDS = getAreaCountryIds({ type: 'continent', name: 'Africa' });
+const EUROPE_IDS = getAreaCountryIds({ type: 'continent', name: 'Europe' });
+const PASSED_REVIEWS = { reps: 9, recentResults: [true, true, true, true, true] };
+const MISSED_REVIEWS = { reps: 9, recentResults: [true, false, true, false, true] };
+const COMPLETED_USAGE = { date: formatLocalDate(NOW), coachingUsedToday: 1, remainingCount: 0 };
+
+function forecastAfrica({ plan, ...options } = {}) {
+  return getForecast(
+    createLearner({
+      plan: { targetCountryIds: AFRICA_IDS, dailyMinutes: 5, ...plan },
+      unlockedSkills: ['countryToCapital'],
+      ...options,
+    }),
+  );
+}
+
+const estimateDays = (options) => forecastAfrica(options).daysToMastery;
+const createItems = (countryIds, options) => countryIds.map((id) => createItem(id, options));
+
+function forecastTrip(daysLeft, items = []) {
+  return forecastAfrica({
+    plan: { departureDate: formatLocalDate(addDays(NOW, daysLeft)) },
+    items,
+  });
+}
+
+describe('getForecast without a departure date', () => {
+  it('estimates fewer days with more dailyMinutes', () => {
+    expect(estimateDays({ plan: { dailyMinutes: 10 } })).toBeLessThan(estimateDays());
+  });
+
+  it('estimates more days with a lower review accuracy', () => {
+    const [accurateDays, inaccurateDays] = [PASSED_REVIEWS, MISSED_REVIEWS].map((history) =>
+      estimateDays({ items: createItems(AFRICA_IDS.slice(0, 5), history) }),
+    );
+    expect(inaccurateDays).toBeGreaterThan(accurateDays);
+  });
+
+  it('estimates more days when items outside the plan share the sessions', () => {
+    expect(estimateDays({ items: createItems(EUROPE_IDS) })).toBeGreaterThan(estimateDays());
+  });
+
+  it("starts tomorrow once today's session is completed", () => {
+    expect(estimateDays({ coachingUsage: COMPLETED_USAGE })).toBe(estimateDays() + 1);
+  });
+
+  it('ignores the items of locked skills', () => {
+    const items = createItems(AFRICA_IDS, { skill: 'flag', ...MISSED_REVIEWS });
+    expect(estimateDays({ items })).toBe(estimateDays());
+  });
+
+  it('ends on the due date of the last placed item', () => {
+    const [placedId, ...masteredIds] = AFRICA_IDS;
+    const items = [
+      createItem(placedId, { intervalDays: 6, daysAgo: 1 }),
+      ...createItems(masteredIds, { intervalDays: 22, daysAgo: 0 }),
+    ];
+    expect(estimateDays({ items })).toBe(5);
+  });
+
+  it('reports a plan whose items are all mastered', () => {
+    const items = createItems(AFRICA_IDS, { intervalDays: 7 });
+    expect(forecastAfrica({ items })).toEqual({ type: 'mastered' });
+  });
+
+  it('gives no date when every review is missed', () => {
+    const items = createItems([...AFRICA_IDS, ...EUROPE_IDS], MISSED_REVIEWS);
+    expect(getForecast(createLearner({ items }))).toEqual({ type: 'outOfRange' });
+  });
+});
+
+describe('getForecast with a departure date', () => {
+  it('counts the calendar days left', () => {
+    expect(forecastTrip(90)).toMatchObject({ type: 'countdown', daysLeft: 90 });
+  });
+
+  it('is on track when the plan ends the day before departure', () => {
+    expect(forecastTrip(estimateDays() + 1)).toMatchObject({ verdict: 'onTrack', dailyMinutes: 5 });
+  });
+
+  it('suggests the smallest sufficient dailyMinutes when the plan ends later', () => {
+    expect(forecastTrip(estimateDays())).toMatchObject({
+      verdict: 'needsMoreMinutes',
+      dailyMinutes: 10,
+    });
+  });
+
+  it('reports that no dailyMinutes option is sufficient', () => {
+    expect(forecastTrip(3).verdict).toBe('tooSoon');
+  });
+
+  it('is ready when the plan is mastered', () => {
+    expect(forecastTrip(1, createItems(AFRICA_IDS, { intervalDays: 8 })).verdict).toBe('ready');
+  });
+
+  it('reports the departure day', () => {
+    expect(forecastTrip(0)).toEqual({ type: 'departureDay' });
+  });
+
+  it('ignores a departure date in the past', () => {
+    expect(forecastTrip(-1)).toEqual(forecastAfrica());
+  });
+});
+
+describe('for any items of a plan with one unseen topic', () => {
+  const itemLists = fc
+    .array(
+      fc.record({
+        intervalDays: fc.oneof(fc.nat(8), fc.nat(365)),
+        daysAgo: fc.nat(400),
+      }),
+      { maxLength: AFRICA_IDS.length - 1, size: 'max' },
+    )
+    .map((schedules) => schedules.map((options, index) => createItem(AFRICA_IDS[index], options)));
+
+  it("the estimate is at least the scheduler's 1 + 3 days", () => {
+    fc.assert(
+      fc.property(itemLists, (items) => {
+        expect(estimateDays({ items })).toBeGreaterThanOrEqual(4);
+      }),
+    );
+  });
+
+  it('the estimate does not depend on the time of day', () => {
+    fc.assert(
+      fc.property(itemLists, fc.nat(23), (items, hours) => {
+        expect(estimateDays({ items, now: setHours(NOW, hours) })).toBe(estimateDays({ items }));
+      }),
+    );
+  });
+});
