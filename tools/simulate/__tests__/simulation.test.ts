@@ -1,0 +1,68 @@
+import { createSeededRandom } from '@/src/features/random/random';
+import { CAPITAL_SKILLS } from '@/src/features/review/topics';
+import { createLearner } from '@/test/helpers/builders';
+import { launchStores } from '@/test/helpers/stores';
+
+import { advanceDay, AFRICA_IDS, createNewLearner } from '../learners';
+import { playSession } from '../playSession';
+import { createFixedAccuracyResponder } from '../responders';
+import { countActualDays, countForecastDays, createTimeline } from '../simulateForecast';
+import { countAnswersToTarget } from '../simulateLearning';
+import { getMean } from '../statistics';
+import { createCoaching, createGuessingPlacement, createRandomDrill } from '../strategies';
+
+const SCENARIO = { initialLearner: createNewLearner(AFRICA_IDS, ['flag']), knownShare: 0.4 };
+
+describe('countAnswersToTarget', () => {
+  it.each([createRandomDrill, createCoaching, createGuessingPlacement])(
+    'returns the same count for the same seed with %p',
+    (strategy) => {
+      const expectedCount = countAnswersToTarget(SCENARIO, strategy, '1');
+      expect(countAnswersToTarget(SCENARIO, strategy, '1')).toBe(expectedCount);
+    },
+  );
+
+  it('returns another count for another seed', () => {
+    const firstCount = countAnswersToTarget(SCENARIO, createCoaching, '1');
+    expect(countAnswersToTarget(SCENARIO, createCoaching, '2')).not.toBe(firstCount);
+  });
+
+  it('counts placement answers', () => {
+    expect(countAnswersToTarget({ ...SCENARIO, knownShare: 1 }, createGuessingPlacement, '1')).toBe(
+      20,
+    );
+  });
+});
+
+it('playSession leaves the same review items as the quiz store', async () => {
+  const isCorrect = ({ countryId, retryCount }) => retryCount > 0 || countryId < 'M';
+  const responder = (question) =>
+    isCorrect(question) ? { type: 'country', countryId: question.countryId } : { type: 'skip' };
+  const app = await launchStores();
+  let learner = createLearner({ plan: { dailyMinutes: 5 }, unlockedSkills: CAPITAL_SKILLS });
+
+  for (let dayIndex = 0; dayIndex < 6; dayIndex += 1) {
+    app.getQuiz().startSession({ mode: 'coaching' });
+    while (!app.getQuiz().summary) await app.answerQuestions([isCorrect(app.getQuestion())]);
+    app.clock.advance({ days: 1 });
+    learner = advanceDay(
+      playSession({ mode: 'coaching' }, learner, responder, createSeededRandom('1')),
+    );
+  }
+
+  expect(learner.progress.items).toEqual(app.getProgress().items);
+});
+
+it('the forecast is within 15% of a full coaching run at the prior accuracy', () => {
+  const random = createSeededRandom('1');
+  const initialLearner = createNewLearner(AFRICA_IDS, CAPITAL_SKILLS, 5);
+  const scenario = { initialLearner, dailyRequests: [{ mode: 'coaching' }] };
+  const responder = createFixedAccuracyResponder(0.85, random);
+  const actualDays = getMean(
+    Array.from({ length: 3 }, () =>
+      countActualDays(createTimeline(scenario, responder, random), 0),
+    ),
+  );
+
+  expect(Math.abs(countForecastDays(initialLearner) / actualDays - 1)).toBeLessThan(0.15);
+});
