@@ -20,16 +20,20 @@ const CARD_COLUMNS_MIN_WIDTH = 1000;
 interface EntryCardsProps {
   country: Country;
   onNeighborPress: (countryId: string) => void;
+  /** The entry shares the window with the atlas list. */
+  isBesideList?: boolean;
 }
 
 /** The body of an atlas entry. The parent scrolls it and sets the gap between its cards. */
 export const EntryCards = memo(function EntryCards({
   country,
   onNeighborPress,
+  isBesideList = false,
 }: EntryCardsProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
 
+  const map = <CountryOutlineMap countryId={country.id} />;
   const facts = <FactsCard country={country} />;
   const stories = <StoryCards countryId={country.id} />;
   const details = (
@@ -43,26 +47,30 @@ export const EntryCards = memo(function EntryCards({
     </>
   );
 
+  if (width / fontScale < CARD_COLUMNS_MIN_WIDTH)
+    return (
+      <>
+        {map}
+        {facts}
+        {stories}
+        {details}
+      </>
+    );
+
+  // Beside the list a column is too narrow for the map, so the map spans both.
   return (
     <>
-      <CountryOutlineMap countryId={country.id} />
-      {width / fontScale >= CARD_COLUMNS_MIN_WIDTH ? (
-        <Columns
-          left={
-            <>
-              {facts}
-              {details}
-            </>
-          }
-          right={stories}
-        />
-      ) : (
-        <>
-          {facts}
-          {stories}
-          {details}
-        </>
-      )}
+      {isBesideList && map}
+      <Columns
+        left={
+          <>
+            {!isBesideList && map}
+            {facts}
+            {details}
+          </>
+        }
+        right={stories}
+      />
     </>
   );
 });

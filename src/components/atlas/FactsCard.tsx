@@ -13,6 +13,7 @@ interface FactProps {
   label: string;
   value: string;
   note?: string | null;
+  isFullWidth?: boolean;
 }
 
 export function FactsCard({ country }: { country: Country }): ReactElement {
@@ -21,7 +22,12 @@ export function FactsCard({ country }: { country: Country }): ReactElement {
 
   return (
     <Card style={styles.grid}>
-      <Fact label={t('atlas.facts.capital')} value={country.capital} note={country.capitalNote} />
+      <Fact
+        label={t('atlas.facts.capital')}
+        value={country.capital}
+        note={country.capitalNote}
+        isFullWidth={country.capitalNote !== null}
+      />
       <Fact
         label={t('atlas.facts.population')}
         value={t(`atlas.facts.populationValue.${population.unit}`, { value: population.value })}
@@ -37,16 +43,16 @@ export function FactsCard({ country }: { country: Country }): ReactElement {
         note={country.continentNote}
       />
       <Fact label={t('atlas.facts.region')} value={country.region} />
-      <Fact label={t('atlas.facts.languages')} value={country.languages.join(', ')} />
+      <Fact label={t('atlas.facts.languages')} value={country.languages.join(', ')} isFullWidth />
     </Card>
   );
 }
 
-function Fact({ label, value, note }: FactProps): ReactElement {
+function Fact({ label, value, note, isFullWidth = false }: FactProps): ReactElement {
   const { isLargeText } = useScreenLayout();
 
   return (
-    <View accessible style={isLargeText ? styles.fullWidth : styles.halfWidth}>
+    <View accessible style={isFullWidth || isLargeText ? styles.fullWidth : styles.halfWidth}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="bodyStrong">{value}</AppText>
       {note && (

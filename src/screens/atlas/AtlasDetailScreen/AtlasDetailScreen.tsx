@@ -15,6 +15,11 @@ export function AtlasDetailScreen({
   const openDestination = useOpenDestination();
   const country = getCountry(route.params.countryId);
 
+  function openNeighbor(countryId: string): void {
+    // The second tap of a double tap arrives after this screen has lost focus.
+    if (navigation.isFocused()) openDestination({ type: 'atlasEntry', countryId }, 'push');
+  }
+
   return (
     <Screen
       wide
@@ -22,10 +27,7 @@ export function AtlasDetailScreen({
       footer={<PracticeButton country={country} />}
       footerVariant="sheet"
     >
-      <EntryCards
-        country={country}
-        onNeighborPress={(countryId) => openDestination({ type: 'atlasEntry', countryId }, 'push')}
-      />
+      <EntryCards country={country} onNeighborPress={openNeighbor} />
     </Screen>
   );
 }

@@ -75,7 +75,7 @@ export function AtlasScreen(): ReactElement {
               style={styles.entry}
               contentContainerStyle={styles.entryContent}
             >
-              <EntryCards country={country} onNeighborPress={openEntry} />
+              <EntryCards country={country} onNeighborPress={openEntry} isBesideList />
             </ScrollView>
             <PracticeButton country={country} />
           </View>

@@ -13,7 +13,7 @@ import type { Country } from '@/src/types/country';
 import type { AreaScope } from '@/src/types/quiz';
 
 import { useStyles } from './AtlasScreen-styles';
-import { CountryRow } from './CountryRow';
+import { AtlasRow } from './AtlasRow';
 import { NoMatches } from './NoMatches';
 
 /** In screen heights. The default of 21 would mount all 197 rows. */
@@ -52,7 +52,7 @@ export function CountryList({ selectedId, onCountryPress }: CountryListProps): R
           ref={listRef}
           data={visibleCountries}
           renderItem={({ item }) => (
-            <CountryRow
+            <AtlasRow
               country={item}
               isLocked={!hasAccess({ type: 'atlasEntry', countryId: item.id })}
               isSelected={item.id === selectedId}

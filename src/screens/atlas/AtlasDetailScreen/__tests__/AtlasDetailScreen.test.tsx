@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getDueItems } from '@/src/features/review/reviewQueue';
 import { progressRecord } from '@/src/storage/records';
@@ -66,6 +66,20 @@ describe('a neighbor link', () => {
     await openAtlasEntry('Peru');
     await pressButton('Brazil');
 
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Peru' })).toBeOnTheScreen();
+  });
+
+  test('opens one screen on a double tap', async () => {
+    await renderApp();
+    await openAtlasEntry('Peru');
+    const link = screen.getByRole('button', { name: 'Brazil' });
+
+    await act(async () => {
+      fireEvent.press(link);
+      fireEvent.press(link);
+    });
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Peru' })).toBeOnTheScreen();

@@ -10,19 +10,19 @@ import type { Country } from '@/src/types/country';
 
 import { useStyles } from './AtlasScreen-styles';
 
-interface CountryRowProps {
+interface AtlasRowProps {
   country: Country;
   isLocked: boolean;
   isSelected: boolean;
   onPress: (countryId: string) => void;
 }
 
-export const CountryRow = memo(function CountryRow({
+export const AtlasRow = memo(function AtlasRow({
   country,
   isLocked,
   isSelected,
   onPress,
-}: CountryRowProps): ReactElement {
+}: AtlasRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { id, name, capital } = country;
