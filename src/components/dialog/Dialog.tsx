@@ -31,7 +31,6 @@ export function Dialog({ visible, title, onDismiss, children }: DialogProps): Re
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             <AppText variant="heading" role="heading" align="center">
@@ -54,7 +53,5 @@ const useStyles = defineStyles(({ colors, spacing }) => ({
     backgroundColor: colors.scrim,
   },
   card: { width: '100%', maxWidth: 400, maxHeight: '88%', padding: 0 },
-  // On phones, a ScrollView's default `flexGrow` stretches the card to its `maxHeight`.
-  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xl },
 }));

@@ -21,7 +21,5 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
     borderTopRightRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  // On phones, a ScrollView's default `flexGrow` stretches its parent to that parent's `maxHeight`.
-  footerScrollView: { flexGrow: 0 },
   footer: { paddingVertical: spacing.md },
 }));

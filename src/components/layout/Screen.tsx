@@ -82,7 +82,6 @@ export function Screen({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            style={styles.footerScrollView}
             contentContainerStyle={[columnStyle, styles.footer]}
           >
             {footer}

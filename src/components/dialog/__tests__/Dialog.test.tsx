@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { Dialog } from '../Dialog';
 
@@ -22,9 +21,3 @@ test.each(['requestClose', 'accessibilityEscape'])(
     expect(onDismiss).toHaveBeenCalledTimes(1);
   },
 );
-
-test('the dialog does not grow beyond its content', () => {
-  renderDialog();
-
-  expect(screen.UNSAFE_getByType(ScrollView).props.style).toMatchObject({ flexGrow: 0 });
-});

@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { ScrollView, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Screen } from '../Screen';
@@ -12,14 +11,4 @@ test('content is padded by the safe area insets', () => {
   );
 
   expect(screen.root).toHaveStyle({ paddingTop: 47, paddingRight: 5, paddingLeft: 6 });
-});
-
-test('the footer does not grow beyond its content', () => {
-  render(
-    <Screen scroll={false} footer={<Text>Footer</Text>}>
-      {null}
-    </Screen>,
-  );
-
-  expect(screen.UNSAFE_getByType(ScrollView).props.style).toMatchObject({ flexGrow: 0 });
 });
