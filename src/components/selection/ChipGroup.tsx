@@ -42,10 +42,12 @@ export function ChipGroup<Value>({
 
   return horizontal ? (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
     >
       {chips}
     </ScrollView>
@@ -55,7 +57,9 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
+  // Runs under the screen margins, so that a partly visible chip shows that the row scrolls.
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl },
+  scrollContent: { paddingHorizontal: spacing.xl },
   row: { flexDirection: 'row', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
 });

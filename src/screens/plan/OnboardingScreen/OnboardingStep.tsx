@@ -64,7 +64,7 @@ export function OnboardingStep({
       }
       footer={footer}
     >
-      <View style={isTwoColumn && styles.row}>
+      <View style={isTwoColumn && [styles.row, isTablet && styles.centeredRow]}>
         <View style={[styles.introduction, isTwoColumn && styles.column]}>
           <Mascot
             width={isTablet ? 240 : phoneMascotWidth}
