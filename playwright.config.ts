@@ -19,7 +19,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npx expo export --platform web dev && npx expo serve dev --port ${PORT}`,
+    command: `npx expo export --platform web dev && npx expo serve dev/dist --port ${PORT}`,
     port: PORT,
     timeout: 600_000,
   },
