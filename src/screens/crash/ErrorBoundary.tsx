@@ -20,7 +20,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   componentDidCatch(error: unknown, { componentStack }: ErrorInfo): void {
-    this.props.logError('renderScreen', `${String(error)}${componentStack ?? ''}`);
+    const [topFrame] = (componentStack ?? '').trim().split('\n');
+    this.props.logError('renderScreen', `${String(error)} ${topFrame}`);
   }
 
   render(): ReactNode {
