@@ -1,0 +1,35 @@
+import { expect, type Page, test } from '@playwright/test';
+
+async function completeOnboarding(page: Page) {
+  await page.getByRole('button', { name: 'Next' }).tap();
+  await page.getByRole('button', { name: 'Next' }).tap();
+  await page.getByRole('button', { name: 'Not now' }).tap();
+}
+
+async function importBackup(page: Page, filePath: string) {
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Import backup' }).tap();
+  await (await fileChooser).setFiles(filePath);
+  await page.getByRole('button', { name: 'Replace and import' }).tap();
+  await page.getByText('Backup imported').waitFor();
+}
+
+test('an exported backup restores the plan and streak on a fresh install', async ({ page }) => {
+  await page.clock.install({ time: new Date(2027, 0, 9, 12) });
+  await page.goto('/');
+  await completeOnboarding(page);
+  await importBackup(page, 'test/fixtures/backup-v1.json');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export backup' }).tap();
+  const exportedPath = await (await download).path();
+
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await completeOnboarding(page);
+  await importBackup(page, exportedPath);
+  await page.reload();
+
+  await expect(page.getByText('0 of 2 for your trip')).toBeVisible();
+  await expect(page.getByRole('img', { name: '2-day streak' })).toBeVisible();
+});
