@@ -7,9 +7,11 @@ interface ModeScore extends Score {
   mode: SessionMode;
 }
 
-/** Returns the scores of the four practice modes, then those of the other modes with answers. */
+/** Returns the scores of the modes with answers, then the unplayed ones of Home's mode grid. */
 export function getModeScores(totals: Progress['totals']): ModeScore[] {
-  return SESSION_MODES.map((mode) => ({ mode, score: 0, total: 0, ...totals[mode] })).filter(
-    ({ mode, total }) => total > 0 || ALWAYS_LISTED_MODES.includes(mode),
-  );
+  const scores = SESSION_MODES.map((mode) => ({ mode, score: 0, total: 0, ...totals[mode] }));
+  return [
+    ...scores.filter(({ total }) => total > 0),
+    ...scores.filter(({ mode, total }) => total === 0 && ALWAYS_LISTED_MODES.includes(mode)),
+  ];
 }

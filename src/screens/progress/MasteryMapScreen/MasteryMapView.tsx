@@ -30,14 +30,14 @@ export function MasteryMapView({
 }: MasteryMapViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTwoColumn } = useScreenLayout();
+  const { isTwoColumn, isCompact, isLargeText } = useScreenLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedIds = selectedId === null ? [] : [selectedId];
   const details = selectedId !== null && (
     <CountryDetails countryId={selectedId} onClose={() => setSelectedId(null)} />
   );
-  // In one column the details are a sheet, which needs the room of the chips and the legend.
   const showsSheet = selectedId !== null && !isTwoColumn;
+  const hasSpareHeight = !showsSheet && !(isCompact && isLargeText);
 
   function changeArea(nextArea: AreaScope): void {
     setSelectedId(null);
@@ -52,7 +52,7 @@ export function MasteryMapView({
       footer={showsSheet && details}
       footerVariant="sheet"
     >
-      {!showsSheet && <AreaPicker horizontal value={area} onChange={changeArea} />}
+      {hasSpareHeight && <AreaPicker horizontal value={area} onChange={changeArea} />}
       <View style={styles.fill}>
         <WorldMap
           frame={area.type === 'world' ? WORLD_FRAME : area.name}
@@ -73,7 +73,7 @@ export function MasteryMapView({
       {!showsSheet && (
         <View style={styles.caption}>
           <MasteryLegend />
-          <AppText variant="caption">{t('progress.map.hint')}</AppText>
+          {hasSpareHeight && <AppText variant="caption">{t('progress.map.hint')}</AppText>}
         </View>
       )}
     </Screen>

@@ -32,12 +32,12 @@ export function ComparisonCard({ countryId, color }: ComparisonCardProps): React
 
   return (
     <Card style={[styles.card, { borderColor: colors[color] }]}>
-      <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} role="heading" align="center">
-        {name}
-      </AppText>
       <View style={styles.flag}>
         <Flag countryId={countryId} labelled {...(isTablet ? TABLET_FLAG_SIZE : PHONE_FLAG_SIZE)} />
       </View>
+      <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} role="heading" align="center">
+        {name}
+      </AppText>
       <View accessible>
         <AppText variant="label" align="center">
           {t('progress.comparison.capital')}

@@ -12,5 +12,5 @@ export const useStyles = defineStyles(({ size, spacing }) => ({
     borderWidth: size.border,
   },
   flag: { alignItems: 'center' },
-  map: { flexGrow: 1, minHeight: 260 },
+  map: { flexGrow: 1, minHeight: 240 },
 }));

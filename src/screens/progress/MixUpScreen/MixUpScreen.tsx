@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
 import { ScreenHeader } from '@/src/components/header/ScreenHeader';
-import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
 import { LocatorMap } from '@/src/components/map/LocatorMap';
 import { AppText } from '@/src/components/text/AppText';
@@ -48,19 +47,13 @@ export function MixUpScreen({ navigation, route }: RootScreenProps<'MixUp'>): Re
         />
       }
     >
-      <Columns
-        left={
-          <View style={isLargeText ? styles.stackedCards : styles.cardRow}>
-            <ComparisonCard countryId={countryIds[0]} color="primary" />
-            <ComparisonCard countryId={countryIds[1]} color="accent" />
-          </View>
-        }
-        right={
-          <View style={styles.map}>
-            <LocatorMap countryIds={countryIds} showNames />
-          </View>
-        }
-      />
+      <View style={isLargeText ? styles.stackedCards : styles.cardRow}>
+        <ComparisonCard countryId={countryIds[0]} color="primary" />
+        <ComparisonCard countryId={countryIds[1]} color="accent" />
+      </View>
+      <View style={styles.map}>
+        <LocatorMap countryIds={countryIds} showNames />
+      </View>
       {pair && (
         <AppText variant="caption" align="center">
           {t('progress.comparison.practiceHint', { questionCount: topics.length })}

@@ -11,6 +11,7 @@ import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { formatLocalDate } from '@/src/features/calendar/localDate';
 import { QUESTIONS_PER_MINUTE } from '@/src/features/coaching/coachingUsage';
 import { countEarlierMonths, getActivityMonth } from '@/src/features/progress/activityMonth';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Learner } from '@/src/types/learner';
 
 import { ActivityGrid } from './ActivityGrid';
@@ -19,6 +20,7 @@ import { useStyles } from './ProgressScreen-styles';
 export function ActivityCard({ learner }: { learner: Learner }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useScreenLayout();
   const [monthsAgo, setMonthsAgo] = useState(0);
   const { plan, progress, now } = learner;
   const month = subMonths(startOfMonth(now), monthsAgo);
@@ -29,7 +31,7 @@ export function ActivityCard({ learner }: { learner: Learner }): ReactElement {
     <Card style={styles.columnCard}>
       <SectionLabel>{t('progress.activity.title')}</SectionLabel>
       <View style={styles.monthHeader}>
-        <View accessible aria-live="polite" style={styles.rowFill}>
+        <View accessible aria-live="polite" style={isLargeText ? styles.fullWidth : styles.rowFill}>
           <AppText variant="cardTitle">{t('progress.activity.month', { date: month })}</AppText>
           <AppText variant="caption">
             {t('progress.activity.summary', { answers, count: activeDayCount })}

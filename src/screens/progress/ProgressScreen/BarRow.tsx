@@ -6,8 +6,9 @@ import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 import { useStyles } from './ProgressScreen-styles';
 
-/** At the default text size. */
+// At the default text size.
 const LABEL_WIDTH = 96;
+const VALUE_WIDTH = 38;
 
 interface BarRowProps {
   label: string;
@@ -31,7 +32,7 @@ export function BarRow({ label, value, children }: BarRowProps): ReactElement {
         {label}
       </AppText>
       <View style={styles.rowFill}>{children}</View>
-      <AppText variant="caption" align="right" style={styles.barValue}>
+      <AppText variant="caption" align="right" style={{ minWidth: VALUE_WIDTH * fontScale }}>
         {value}
       </AppText>
     </View>

@@ -12,6 +12,7 @@ import { getCountry } from '@/src/data/countries';
 import { getHardestItems } from '@/src/features/progress/hardestItems';
 import { useHasAccess } from '@/src/hooks/useAccess';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Destination } from '@/src/types/destination';
 import type { Learner } from '@/src/types/learner';
 import type { ReviewItem } from '@/src/types/review';
@@ -53,6 +54,7 @@ function HardestItemRow({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation();
   const openDestination = useOpenDestination();
   const hasAccess = useHasAccess();
+  const { isLargeText } = useScreenLayout();
   const { countryId, skill, lapses } = item;
   const destination: Destination = { type: 'atlasEntry', countryId };
   const isLocked = !hasAccess(destination);
@@ -66,7 +68,7 @@ function HardestItemRow({ item }: { item: ReviewItem }): ReactElement {
     <ListRow
       title={name}
       subtitle={detail}
-      left={<Flag countryId={countryId} width={45} height={30} />}
+      left={!isLargeText && <Flag countryId={countryId} width={45} height={30} />}
       right={isLocked ? <Icon name="lock-closed" size={18} color="textMuted" /> : undefined}
       aria-label={isLocked ? t('progress.hardest.lockedRow', { name, detail }) : undefined}
       onPress={() => openDestination(destination)}

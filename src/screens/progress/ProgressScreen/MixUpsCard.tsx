@@ -10,6 +10,7 @@ import { AppText } from '@/src/components/text/AppText';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { getCountry } from '@/src/data/countries';
 import { getMixUpPairs, type MixUpPair } from '@/src/features/progress/mixUpPairs';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Learner } from '@/src/types/learner';
 
 import { useStyles } from './ProgressScreen-styles';
@@ -36,6 +37,7 @@ function MixUpRow({ countryIds, count }: MixUpPair): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { isLargeText } = useScreenLayout();
   const [first, second] = countryIds.map((countryId) => getCountry(countryId).name);
 
   return (
@@ -43,11 +45,13 @@ function MixUpRow({ countryIds, count }: MixUpPair): ReactElement {
       title={t('progress.mixUps.pair', { first, second })}
       subtitle={t('progress.mixUps.count', { count })}
       left={
-        <View style={styles.flagPair}>
-          {countryIds.map((countryId) => (
-            <Flag key={countryId} countryId={countryId} width={33} height={22} />
-          ))}
-        </View>
+        !isLargeText && (
+          <View style={styles.flagPair}>
+            {countryIds.map((countryId) => (
+              <Flag key={countryId} countryId={countryId} width={33} height={22} />
+            ))}
+          </View>
+        )
       }
       onPress={() => navigation.navigate('MixUp', { countryIds })}
     />

@@ -7,7 +7,10 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   cardAction: { marginTop: 'auto' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowFill: { flex: 1 },
-  tiles: { flexDirection: 'row', gap: spacing.md },
+  fullWidth: { width: '100%' },
+  greeting: { flexGrow: 1, paddingBottom: spacing.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexDirection: 'row' },
   flagPair: { flexDirection: 'row', gap: spacing.xs },
 
   barRow: {
@@ -17,7 +20,6 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
     columnGap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  barValue: { minWidth: 38 },
   continentButton: { minHeight: size.touchTarget, gap: spacing.xs },
   masteryBar: {
     height: 10,
@@ -37,7 +39,7 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   achievementProgress: { alignItems: 'center', gap: spacing.xs, marginTop: 'auto' },
   achievementBar: { width: size.touchTarget, height: 6 },
 
-  monthHeader: { flexDirection: 'row', alignItems: 'center' },
+  monthHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   calendar: { gap: spacing.xs },
   week: { flexDirection: 'row', gap: spacing.xs },
   day: {

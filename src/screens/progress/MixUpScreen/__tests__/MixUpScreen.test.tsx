@@ -7,7 +7,7 @@ import { openProgress } from '@/test/helpers/progressScreen';
 import { answerWrongly, finishSession, getChoiceTexts, readQuestion } from '@/test/helpers/quiz';
 import { renderApp } from '@/test/helpers/renderApp';
 
-const PAIR_NAME = /Slovakia and Slovenia/;
+const PAIR_NAME = /Slovakia vs\. Slovenia/;
 const mixUps = [
   createMixUp('SVK', 'SVN', { count: 2 }),
   createMixUp('SVN', 'SVK', { skill: 'capitalToCountry' }),
