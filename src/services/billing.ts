@@ -17,6 +17,7 @@ export interface Billing {
   purchase(productId: ProductId): Promise<PurchaseResult>;
   /** Fetches the store account's purchases. `getEntitlement` then includes them. */
   restore(): Promise<'completed' | 'canceled'>;
+  /** While a renewal is unconfirmed, `isPro` is true and `expiresAt` is in the past. */
   getEntitlement(): Promise<Entitlement>;
   /** Resolves with null when no subscription is active. */
   getPurchaseProof(): Promise<PurchaseProof | null>;

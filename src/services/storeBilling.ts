@@ -1,4 +1,8 @@
-import type { NativePurchase, StoreBillingModule } from '@/modules/store-billing/types';
+import type {
+  ApplePurchase,
+  NativePurchase,
+  StoreBillingModule,
+} from '@/modules/store-billing/types';
 import {
   getNextRenewalDate,
   isProductId,
@@ -21,8 +25,8 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
     return nativeModule;
   }
 
-  // Google refunds a purchase that is not acknowledged within 3 days. A failed acknowledgement
-  // must not withhold a paid subscription; the next check repeats it.
+  // Google refunds a purchase that is not acknowledged within 3 days. A slow or failed
+  // acknowledgement must not withhold a paid subscription; the next check repeats it.
   async function acknowledgePurchases(purchases: NativePurchase[]): Promise<void> {
     await Promise.allSettled(
       purchases
@@ -33,7 +37,7 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
 
   async function getActiveSubscription(): Promise<Subscription | undefined> {
     const purchases = await requireModule().getPurchases();
-    await acknowledgePurchases(purchases);
+    void acknowledgePurchases(purchases);
     return findLongestSubscription(purchases, clock.getNow());
   }
 
@@ -53,7 +57,9 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
     async purchase(productId) {
       // Google Play treats the two products as unrelated, and would charge for both.
       const purchases = await requireModule().getPurchases();
-      const existingPurchase = purchases.find((purchase) => isProductId(purchase.productId));
+      const existingPurchase = purchases.find(
+        ({ store, productId }) => store === 'google' && isProductId(productId),
+      );
       if (existingPurchase) {
         return isPending(existingPurchase) ? 'pending' : 'purchased';
       }
@@ -94,10 +100,20 @@ function needsAcknowledgement(purchase: NativePurchase): boolean {
   return purchase.store === 'google' && purchase.isPaid && !purchase.isAcknowledged;
 }
 
+/**
+ * An expiration time in the past proves nothing alone: StoreKit's cache can lack the renewal. Such
+ * a purchase keeps its past `expiresAt`, so the entitlement's 3-day grace period applies.
+ */
+function hasEnded(purchase: NativePurchase, now: Date): boolean {
+  if (purchase.store !== 'apple') return false;
+  const isFinalPeriod = purchase.isAutoRenewOff || purchase.hasExpirationReason;
+  return purchase.isRevoked || (isFinalPeriod && getAppleExpiryDate(purchase) <= now);
+}
+
 function findLongestSubscription(purchases: NativePurchase[], now: Date): Subscription | undefined {
   const subscriptions = purchases.flatMap((purchase) => {
     const { productId, store, receipt } = purchase;
-    if (!isProductId(productId) || isPending(purchase)) {
+    if (!isProductId(productId) || isPending(purchase) || hasEnded(purchase, now)) {
       return [];
     }
     const expiresAt = getExpiryDate(purchase, productId, now);
@@ -108,8 +124,12 @@ function findLongestSubscription(purchases: NativePurchase[], now: Date): Subscr
 
 function getExpiryDate(purchase: NativePurchase, productId: ProductId, now: Date): Date {
   if (purchase.store === 'apple') {
-    return new Date(Math.max(purchase.expirationTimeMs, purchase.gracePeriodEndTimeMs ?? 0));
+    return getAppleExpiryDate(purchase);
   }
   // Google Play tells the device that a subscription is active, but not when it expires.
   return getNextRenewalDate(productId, new Date(purchase.purchaseTimeMs), now);
+}
+
+function getAppleExpiryDate({ expirationTimeMs, gracePeriodEndTimeMs }: ApplePurchase): Date {
+  return new Date(Math.max(expirationTimeMs, gracePeriodEndTimeMs ?? 0));
 }

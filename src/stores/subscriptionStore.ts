@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isEntitlementValid } from '@/src/features/entitlement/validity';
 import type { ProductId } from '@/src/features/subscription/products';
 import type { PurchaseResult } from '@/src/services/billing';
 import type { Services } from '@/src/services/services';
@@ -30,7 +31,7 @@ interface Dependencies {
 }
 
 export function createSubscriptionStore(
-  { billing, network }: Services,
+  { billing, clock, network }: Services,
   { account, diagnostics, entitlement }: Dependencies,
 ): StoreApi<SubscriptionState> {
   const { syncAccountEntitlement } = account.getState();
@@ -49,8 +50,7 @@ export function createSubscriptionStore(
   }
 
   async function checkEntitlements(): Promise<void> {
-    // Offline, StoreKit answers from a cache that lacks the latest renewal. That answer would end
-    // the 3-day grace period early.
+    // Offline, Google Play answers from an undated cache, which would extend `expiresAt`.
     if (await network.isOffline()) return;
     await Promise.all([checkStoreEntitlement(), syncAccountEntitlement()]);
   }
@@ -61,7 +61,7 @@ export function createSubscriptionStore(
     void syncAccountEntitlement();
     // The learner has paid, so an unconfirmed purchase is pending rather than failed.
     const storeEntitlement = await checkStoreEntitlement();
-    return storeEntitlement?.isPro ? 'purchased' : 'pending';
+    return isEntitlementValid(storeEntitlement, clock.getNow()) ? 'purchased' : 'pending';
   }
 
   async function restorePurchases(): Promise<RestoreOutcome> {
@@ -69,7 +69,7 @@ export function createSubscriptionStore(
     void syncAccountEntitlement();
     const storeEntitlement = await checkStoreEntitlement();
     if (!storeEntitlement) return 'failed';
-    return storeEntitlement.isPro ? 'restored' : 'notFound';
+    return isEntitlementValid(storeEntitlement, clock.getNow()) ? 'restored' : 'notFound';
   }
 
   return createStore<SubscriptionState>((set, get) => {

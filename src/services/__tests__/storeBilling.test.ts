@@ -1,4 +1,5 @@
-import type { ApplePurchase, GooglePurchase, NativePurchase } from '@/modules/store-billing/types';
+import type { NativePurchase } from '@/modules/store-billing/types';
+import { applePurchase, createModuleStub, googlePurchase } from '@/test/helpers/storeBillingModule';
 
 import { createStoreBilling } from '../storeBilling';
 
@@ -7,34 +8,11 @@ const YEARLY = 'terrapin_pro_yearly';
 const NOW = new Date('2027-01-08T12:00');
 const clock = { getNow: () => NOW };
 
-const applePurchase: ApplePurchase = {
-  store: 'apple',
-  productId: MONTHLY,
-  receipt: 'signed-transaction',
-  expirationTimeMs: Date.parse('2027-02-01T00:00Z'),
-  gracePeriodEndTimeMs: null,
-};
-
-const googlePurchase: GooglePurchase = {
-  store: 'google',
-  productId: MONTHLY,
-  receipt: 'purchase-token',
-  purchaseTimeMs: Date.parse('2026-11-20T09:00'),
-  isPaid: true,
-  isAcknowledged: true,
-};
 const unacknowledgedPurchase = { ...googlePurchase, isAcknowledged: false };
 const pendingPurchase = { ...unacknowledgedPurchase, isPaid: false };
 
 function createBilling(purchases: NativePurchase[] = []) {
-  const nativeModule = {
-    getProducts: jest.fn(),
-    purchase: jest.fn(),
-    restore: jest.fn(),
-    getPurchases: jest.fn().mockResolvedValue(purchases),
-    acknowledgePurchase: jest.fn(),
-    addListener: jest.fn(),
-  };
+  const nativeModule = createModuleStub(purchases);
   return { nativeModule, billing: createStoreBilling(nativeModule, clock) };
 }
 
@@ -72,6 +50,14 @@ describe('purchase', () => {
 
     expect(await billing.purchase(YEARLY)).toBe(expectedResult);
     expect(nativeModule.purchase).not.toHaveBeenCalled();
+  });
+
+  test('sells a subscription after an Apple purchase has expired', async () => {
+    const { billing, nativeModule } = createBilling([{ ...applePurchase, expirationTimeMs: 0 }]);
+
+    await billing.purchase(YEARLY);
+
+    expect(nativeModule.purchase).toHaveBeenCalledWith(YEARLY);
   });
 });
 
@@ -141,6 +127,13 @@ describe('getEntitlement', () => {
   test('is Pro when the acknowledgement fails', async () => {
     const { billing, nativeModule } = createBilling([unacknowledgedPurchase]);
     nativeModule.acknowledgePurchase.mockRejectedValue(new Error('responseCode 12'));
+
+    expect((await billing.getEntitlement()).isPro).toBe(true);
+  });
+
+  test('is Pro while the acknowledgement is in flight', async () => {
+    const { billing, nativeModule } = createBilling([unacknowledgedPurchase]);
+    nativeModule.acknowledgePurchase.mockReturnValue(new Promise(() => {}));
 
     expect((await billing.getEntitlement()).isPro).toBe(true);
   });
