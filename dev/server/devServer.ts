@@ -10,6 +10,7 @@ import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 export async function createDevServer(
   databaseUrl: string,
   smtpUrl: string,
+  getNow?: () => Date,
 ): Promise<FastifyInstance> {
   const server = await createServer({
     config: parseConfig({
@@ -20,6 +21,7 @@ export async function createDevServer(
       LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
     }),
     verifiers: { apple: fakePurchaseVerifier, google: fakePurchaseVerifier },
+    getNow,
   });
   await server.register(cors, {
     methods: ['GET', 'POST', 'DELETE'],
