@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Files, PickedFile } from './files';
 
@@ -14,7 +15,10 @@ export const deviceFiles: Files = {
 
   async pickFile(): Promise<PickedFile | null> {
     // No MIME type filter: some Android providers report a .json file as application/octet-stream.
-    const result = await getDocumentAsync({ copyToCacheDirectory: true });
+    const result = await getDocumentAsync({
+      // Android reads the content URI directly; Expo Go denies access to the picker's copy.
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
     if (result.canceled) return null;
     const file = new File(result.assets[0].uri);
     return {
