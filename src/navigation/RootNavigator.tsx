@@ -63,7 +63,12 @@ export function RootNavigator(): ReactElement {
               component={PaywallScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
-            <Stack.Screen name="MasteryMap" component={MasteryMapScreen} />
+            {/* From iOS 26, a swipe anywhere on the map would otherwise go back. */}
+            <Stack.Screen
+              name="MasteryMap"
+              component={MasteryMapScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="MixUp" component={MixUpScreen} />
             <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
