@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
 import { TextField } from '@/src/components/input/TextField';
@@ -25,6 +26,8 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
         return;
       }
       setErrorText(null);
+      // The next screen's KeyboardAvoidingView ignores a keyboard that is open when it mounts.
+      Keyboard.dismiss();
       await requestCode(email);
       if (navigation.isFocused()) navigation.navigate('SignInCode', { email });
     },
