@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/src/components/button/Button';
 import { Icon } from '@/src/components/icon/Icon';
 import { AppText } from '@/src/components/text/AppText';
-import { useServices } from '@/src/hooks/useStores';
+import { useShareText } from '@/src/hooks/useShareText';
 import { defineStyles } from '@/src/theme/defineStyles';
 import type { DailyResult } from '@/src/types/progress';
 
@@ -13,14 +13,14 @@ import type { DailyResult } from '@/src/types/progress';
 export function DailyResultView({ result }: { result: DailyResult }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { textSharing } = useServices();
+  const shareText = useShareText();
   const { date, score, total, results } = result;
 
   function shareResult(): void {
     const marks = results
       .map((correct) => t(correct ? 'daily.correctMark' : 'daily.wrongMark'))
       .join('');
-    void textSharing.shareText(t('daily.shareMessage', { date, score, total, marks }));
+    shareText(t('daily.shareMessage', { date, score, total, marks }));
   }
 
   return (

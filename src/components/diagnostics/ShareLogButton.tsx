@@ -3,22 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
-import { showToast } from '@/src/components/feedback/showToast';
 import { formatLog } from '@/src/features/diagnostics/diagnosticLog';
-import { useAsyncAction } from '@/src/hooks/useAsyncAction';
+import { useShareText } from '@/src/hooks/useShareText';
 import { useServices, useStoreState } from '@/src/hooks/useStores';
 
 /** Renders nothing while the diagnostics log is empty. */
 export function ShareLogButton(): ReactElement | null {
   const { t } = useTranslation();
-  const { appVersion, textSharing } = useServices();
+  const { appVersion } = useServices();
+  const shareText = useShareText();
   const entries = useStoreState('diagnostics', (state) => state.entries) ?? [];
   const header = `Terrapin ${appVersion}, ${Platform.OS} ${Platform.Version}`;
-
-  const shareAction = useAsyncAction(
-    () => textSharing.shareText(formatLog(header, entries)),
-    () => showToast(t('diagnostics.shareFailed'), 'error'),
-  );
 
   if (entries.length === 0) return null;
   return (
@@ -26,7 +21,7 @@ export function ShareLogButton(): ReactElement | null {
       label={t('diagnostics.share')}
       icon="share-outline"
       variant="secondary"
-      onPress={shareAction.run}
+      onPress={() => shareText(formatLog(header, entries))}
     />
   );
 }

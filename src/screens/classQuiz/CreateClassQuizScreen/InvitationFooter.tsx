@@ -10,7 +10,7 @@ import { formatClassLink } from '@/src/features/classQuiz/classLink';
 import { isProMode } from '@/src/features/entitlement/access';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useClassQuizSummary } from '@/src/hooks/useClassQuizSummary';
-import { useServices } from '@/src/hooks/useStores';
+import { useShareText } from '@/src/hooks/useShareText';
 import type { ClassQuiz } from '@/src/types/quiz';
 
 import { useStyles } from './CreateClassQuizScreen-styles';
@@ -19,16 +19,14 @@ import { useStyles } from './CreateClassQuizScreen-styles';
 export function InvitationFooter({ quiz }: { quiz: ClassQuiz }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { textSharing } = useServices();
+  const shareText = useShareText();
   const summary = useClassQuizSummary(quiz);
   const notice = isProMode(quiz.mode) ? t('classQuiz.create.needsPro') : null;
   useAnnouncement(notice);
 
   function shareInvitation(): void {
     const code = formatClassCode(quiz);
-    void textSharing.shareText(
-      t('classQuiz.create.invitation', { summary, code, link: formatClassLink(code) }),
-    );
+    shareText(t('classQuiz.create.invitation', { summary, code, link: formatClassLink(code) }));
   }
 
   return (

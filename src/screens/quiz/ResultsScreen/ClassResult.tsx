@@ -5,7 +5,7 @@ import { Button } from '@/src/components/button/Button';
 import { ClassQuizCard } from '@/src/components/quiz/ClassQuizCard';
 import { formatClassCode } from '@/src/features/classQuiz/classCode';
 import { useClassQuizSummary } from '@/src/hooks/useClassQuizSummary';
-import { useServices } from '@/src/hooks/useStores';
+import { useShareText } from '@/src/hooks/useShareText';
 import type { Score } from '@/src/types/progress';
 import type { ClassQuiz } from '@/src/types/quiz';
 
@@ -15,7 +15,7 @@ interface ClassResultProps extends Score {
 
 export function ClassResult({ quiz, score, total }: ClassResultProps): ReactElement {
   const { t } = useTranslation();
-  const { textSharing } = useServices();
+  const shareText = useShareText();
   const summary = useClassQuizSummary(quiz);
   const message = t('classQuiz.scoreMessage', {
     score,
@@ -30,7 +30,7 @@ export function ClassResult({ quiz, score, total }: ClassResultProps): ReactElem
         label={t('classQuiz.shareScore', { score, total })}
         icon="share-outline"
         variant="secondary"
-        onPress={() => void textSharing.shareText(message)}
+        onPress={() => shareText(message)}
       />
     </ClassQuizCard>
   );

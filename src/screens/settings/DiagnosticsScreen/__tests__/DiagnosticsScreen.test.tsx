@@ -47,6 +47,27 @@ test('shares the log with the app version', async () => {
   ]);
 });
 
+test('reports a share sheet that fails to open', async () => {
+  const { services } = await openSettingsAndFailExport();
+  jest.spyOn(services.textSharing, 'shareText').mockRejectedValue(new Error('No activity'));
+  await pressButton('View log');
+
+  await pressButton('Share log');
+
+  expect(screen.getByText("Couldn't share, try again")).toBeOnTheScreen();
+});
+
+test('shares again after a share that never settles', async () => {
+  const { services } = await openSettingsAndFailExport();
+  jest.spyOn(services.textSharing, 'shareText').mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('View log');
+  await pressButton('Share log');
+
+  await pressButton('Share log');
+
+  expect(services.textSharing.sharedMessages).toHaveLength(1);
+});
+
 test('opting out clears the log and stops logging', async () => {
   const { readRecord } = await openSettingsAndFailExport();
 
