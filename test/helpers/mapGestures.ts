@@ -5,12 +5,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getMainAnchor } from '@/src/features/map/anchors';
 import { containsPoint } from '@/src/features/map/bounds';
 import { toScreenPoint } from '@/src/features/map/camera';
-import { isInsideRing, parseRing, splitPath } from '@/src/features/map/rings';
+import { isInsideRings, parseRing, splitPath } from '@/src/features/map/rings';
 import type { Point } from '@/src/types/country';
 import type { Camera } from '@/src/types/map';
 
 /** The map of a question on a 360 × 640 screen. */
-export const MAP_VIEWPORT = { width: 320, height: 330 };
+export const MAP_VIEWPORT = { width: 320, height: 326 };
 
 const VIEWPORT_CENTER = { x: MAP_VIEWPORT.width / 2, y: MAP_VIEWPORT.height / 2 };
 
@@ -31,8 +31,7 @@ export function getDrawnCamera(): Camera {
 /** Returns the color in which the map draws the anchor of `countryId`. */
 export function getDrawnFill(countryId: string): string | undefined {
   const anchor = getMainAnchor(countryId);
-  const coversAnchor = (path: string) =>
-    splitPath(path).filter((ring) => isInsideRing(parseRing(ring), anchor)).length % 2 === 1;
+  const coversAnchor = (path: string) => isInsideRings(splitPath(path).map(parseRing), anchor);
   return screen
     .getByTestId('map-land')
     .findAll(({ props }) => typeof props.fill === 'string' && coversAnchor(props.d ?? ''))[0]?.props

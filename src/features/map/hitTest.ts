@@ -1,17 +1,17 @@
 import type { BoundingBox, Point } from '@/src/types/country';
 
-import { containsPoint, intersectsBounds } from './bounds';
+import { intersectsBounds } from './bounds';
 import { WORLD_SIZE } from './projection';
-import { isInsideRing } from './rings';
-import { countryShapes, otherLandShape, type ParsedRing } from './shapes';
+import { getEdges, isEnclosedByEdges, type Edge } from './rings';
+import { landShapes, type Shape } from './shapes';
 
-/** A country with those of its rings that reach into one grid cell. */
+/** A shape, reduced to the edges that a ray from inside one grid cell can cross. */
 interface Candidate {
-  countryId: string | null;
-  rings: ParsedRing[];
+  countryId: Shape['countryId'];
+  edges: Edge[];
 }
 
-const CELL_SIZE = 500;
+const CELL_SIZE = 200;
 const COLUMN_COUNT = Math.ceil(WORLD_SIZE.width / CELL_SIZE);
 const ROW_COUNT = Math.ceil(WORLD_SIZE.height / CELL_SIZE);
 
@@ -21,36 +21,35 @@ const candidatesByCell = new Array<Candidate[] | undefined>(COLUMN_COUNT * ROW_C
 function findCandidates(column: number, row: number): Candidate[] {
   const [minX, minY] = [column * CELL_SIZE, row * CELL_SIZE];
   const cellBounds: BoundingBox = [minX, minY, minX + CELL_SIZE, minY + CELL_SIZE];
-  return countryShapes
+  return landShapes
     .filter((shape) => intersectsBounds(shape.bounds, cellBounds))
     .map(({ countryId, getRings }) => ({
       countryId,
-      rings: getRings().filter((ring) => intersectsBounds(ring.bounds, cellBounds)),
+      edges: getRings()
+        .filter((ring) => intersectsBounds(ring.bounds, cellBounds))
+        .flatMap((ring) => getEdges(ring.points))
+        .filter((edge) => edge.maxY >= minY && edge.minY <= minY + CELL_SIZE),
     }))
-    .filter(({ rings }) => rings.length > 0);
+    .filter(({ edges }) => edges.length > 0);
 }
 
-function getCandidates(point: Point): Candidate[] {
+function findShapeAtPoint(point: Point): Candidate | undefined {
   const column = Math.floor(point.x / CELL_SIZE);
   const row = Math.floor(point.y / CELL_SIZE);
   const isOnMap = column >= 0 && column < COLUMN_COUNT && row >= 0 && row < ROW_COUNT;
-  if (!isOnMap) return [];
-  return (candidatesByCell[row * COLUMN_COUNT + column] ??= findCandidates(column, row));
-}
+  if (!isOnMap) return undefined;
 
-/** Even-odd rule: a point in an enclave is inside both the outer ring and its hole. */
-function isInsideRings(rings: ParsedRing[], point: Point): boolean {
-  const enclosingRings = rings.filter(
-    (ring) => containsPoint(ring.bounds, point) && isInsideRing(ring.points, point),
-  );
-  return enclosingRings.length % 2 === 1;
+  const cellIndex = row * COLUMN_COUNT + column;
+  candidatesByCell[cellIndex] ??= findCandidates(column, row);
+  return candidatesByCell[cellIndex].find(({ edges }) => isEnclosedByEdges(edges, point));
 }
 
 /** Returns the id of the country at the world map `point`, or `null` on sea and other land. */
 export function findCountryAtPoint(point: Point): string | null {
-  return getCandidates(point).find(({ rings }) => isInsideRings(rings, point))?.countryId ?? null;
+  return findShapeAtPoint(point)?.countryId ?? null;
 }
 
+/** Whether `point` is on land that belongs to none of the countries. */
 export function isOnOtherLand(point: Point): boolean {
-  return isInsideRings(otherLandShape.getRings(), point);
+  return findShapeAtPoint(point)?.countryId === null;
 }

@@ -1,6 +1,13 @@
 import type { Point } from '@/src/types/country';
 import type { Ring } from '@/src/types/map';
 
+export interface Edge {
+  start: Point;
+  end: Point;
+  minY: number;
+  maxY: number;
+}
+
 /** Writes `rings`, which have integer coordinates, as an SVG path like `M10 20l3-4 5 6z`. */
 export function formatPath(rings: readonly Ring[]): string {
   return rings.map(formatRing).join('');
@@ -32,20 +39,26 @@ export function parseRing(ringPath: string): Ring {
   return ring;
 }
 
-/** Ray casting: a point is inside when a ray to its right crosses an odd number of edges. */
-export function isInsideRing(ring: Ring, { x, y }: Point): boolean {
-  const pointCount = ring.length;
-  let isInside = false;
-  let wasBelow = ring[pointCount - 1].y > y;
-  for (let index = 0; index < pointCount; index += 1) {
-    const isBelow = ring[index].y > y;
-    if (isBelow === wasBelow) continue;
-    wasBelow = isBelow;
+export function getEdges(ring: Ring): Edge[] {
+  return ring.map((start, index) => {
+    const end = ring[(index + 1) % ring.length];
+    return { start, end, minY: Math.min(start.y, end.y), maxY: Math.max(start.y, end.y) };
+  });
+}
 
-    const start = ring[(index + pointCount - 1) % pointCount];
-    const end = ring[index];
-    const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
-    if (x < crossingX) isInside = !isInside;
-  }
-  return isInside;
+function getCrossingX({ start, end }: Edge, y: number): number {
+  return start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+}
+
+/** Ray casting: a point is enclosed when a ray to its right crosses an odd number of `edges`. */
+export function isEnclosedByEdges(edges: readonly Edge[], { x, y }: Point): boolean {
+  const crossedEdges = edges.filter(
+    (edge) => y >= edge.minY && y < edge.maxY && x < getCrossingX(edge, y),
+  );
+  return crossedEdges.length % 2 === 1;
+}
+
+/** A point in an enclave is outside, because both the outer ring and its hole enclose it. */
+export function isInsideRings(rings: readonly Ring[], point: Point): boolean {
+  return isEnclosedByEdges(rings.flatMap(getEdges), point);
 }

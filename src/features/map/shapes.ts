@@ -7,13 +7,13 @@ import { getBounds, intersectsBounds } from './bounds';
 import { WORLD_SIZE } from './projection';
 import { parseRing, splitPath } from './rings';
 
-export interface ParsedRing {
+interface ParsedRing {
   path: string;
   points: Ring;
   bounds: BoundingBox;
 }
 
-interface Shape {
+export interface Shape {
   /** `null` for the land that belongs to none of the countries. */
   countryId: string | null;
   bounds: BoundingBox;
@@ -45,24 +45,26 @@ function createRingLoader(shapePath: string): Shape['getRings'] {
   return () => (rings ??= parseRings(shapePath));
 }
 
-export const countryShapes: Shape[] = countries.map(({ id, bbox, shapePath }) => ({
+const countryShapes: Shape[] = countries.map(({ id, bbox, shapePath }) => ({
   countryId: id,
   bounds: bbox,
   overviewPath: worldMap.overviewPaths[id],
   getRings: createRingLoader(shapePath),
 }));
 
-export const otherLandShape: Shape = {
+const otherLandShape: Shape = {
   countryId: null,
   bounds: [0, 0, WORLD_SIZE.width, WORLD_SIZE.height],
   overviewPath: worldMap.otherLandOverviewPath,
   getRings: createRingLoader(worldMap.otherLandPath),
 };
 
+export const landShapes = [otherLandShape, ...countryShapes];
+
 /** Returns the land that intersects `bounds`, at the level of detail that suits `unitsPerPoint`. */
 export function getLandPaths(bounds: BoundingBox, unitsPerPoint: number): LandPath[] {
   const isVisible = (item: Shape | ParsedRing): boolean => intersectsBounds(item.bounds, bounds);
-  const shapes = [otherLandShape, ...countryShapes].filter(isVisible);
+  const shapes = landShapes.filter(isVisible);
   const countVertices = (): number =>
     shapes
       .flatMap((shape) => shape.getRings().filter(isVisible))

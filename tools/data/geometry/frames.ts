@@ -11,7 +11,7 @@ const FRAME_EXTENTS: Record<string, Extent> = {
 
   Africa: [-28, -37, 63, 39],
   Asia: [23, -12, 142, 56],
-  Europe: [-27, 33, 44, 72],
+  Europe: [-25, 33, 41, 72],
   'North America': [-122, 5, -60, 66],
   Oceania: [104, -48, 193, 15],
   'South America': [-86, -57, -32, 14],

@@ -3,7 +3,7 @@ import type { Polygon } from 'geojson';
 import polylabel from 'polylabel';
 
 import { getBounds } from '@/src/features/map/bounds';
-import { isInsideRing } from '@/src/features/map/rings';
+import { isInsideRings } from '@/src/features/map/rings';
 import type { Anchor, LonLat, Territory } from '@/src/types/map';
 
 import { findNearestLandMass, getAreaKm2, selectMainTerritory } from './landMasses';
@@ -23,7 +23,7 @@ const ANCHOR_OVERRIDES: Record<string, Record<string, LonLat>> = {
 function createAnchor(landMass: Polygon): Anchor {
   const rings = projectRings(worldProjection, [landMass]);
   const centroid = projectPoint(worldProjection, geoCentroid(landMass));
-  const isCentroidOnLand = rings.filter((ring) => isInsideRing(ring, centroid)).length === 1;
+  const isCentroidOnLand = isInsideRings(rings, centroid);
   const innermost = polylabel(
     rings.map((ring) => ring.map(({ x, y }) => [x, y])),
     POLYLABEL_PRECISION,

@@ -69,3 +69,20 @@ test('findCountryAtPoint agrees with Turf around every country', () => {
     { numRuns: 2_000 },
   );
 });
+
+test('a shape is parsed by the first hit test near it, and not at start-up', () => {
+  const matchSpy = jest.spyOn(String.prototype, 'match');
+  const getParsedIds = () =>
+    countries
+      .filter(({ shapePath }) => matchSpy.mock.contexts.includes(shapePath))
+      .map(({ id }) => id);
+
+  jest.isolateModules(() => {
+    const hitTest = jest.requireActual('../hitTest');
+    expect(getParsedIds()).toEqual([]);
+
+    hitTest.findCountryAtPoint(getMainAnchor('MDG'));
+    expect(getParsedIds()).toContain('MDG');
+  });
+  matchSpy.mockRestore();
+});

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatPath, isInsideRing, parseRing, splitPath } from '../rings';
+import { formatPath, isInsideRings, parseRing, splitPath } from '../rings';
 
 const coordinate = fc.integer({ min: -20_000, max: 20_000 });
 const ring = fc.array(fc.record({ x: coordinate, y: coordinate }), { minLength: 3 });
@@ -27,8 +27,8 @@ test.each([
   ['inside, level with a vertex', { x: 10, y: 10 }, true],
   ['outside, level with two vertices', { x: -5, y: 10 }, false],
   ['outside, level with the top vertex', { x: 0, y: 0 }, false],
-])('isInsideRing handles a point %s', (_, point, expected) => {
+])('isInsideRings handles a point %s', (_, point, expected) => {
   const diamond = parseRing('M10 0l10 10-10 10-10-10z');
 
-  expect(isInsideRing(diamond, point)).toBe(expected);
+  expect(isInsideRings([diamond], point)).toBe(expected);
 });

@@ -11,9 +11,9 @@ import { findCountryAtPoint } from '../hitTest';
 import { findTappedCountry, resolveTap } from '../taps';
 
 /** The map of a question on a 360 × 640 screen, and the zoom buttons on it. */
-const VIEWPORT = { width: 320, height: 330 };
-const TAPPABLE_BOUNDS = [8, 8, 312, 322] as const;
-const BUTTON_BOUNDS = [0, 164, 62, 330] as const;
+const VIEWPORT = { width: 320, height: 326 };
+const TAPPABLE_BOUNDS = [8, 8, 312, 318] as const;
+const BUTTON_BOUNDS = [0, 160, 62, 326] as const;
 
 const CONTINENT_ZOOM = 12;
 
