@@ -11,12 +11,14 @@ interface LandLayerProps {
   camera: Camera;
   size: Size;
   fills: MapFills;
+  outlinedIds?: readonly string[];
   testID?: string;
   /** SVG elements in world map coordinates, drawn over the land. */
   children?: ReactNode;
 }
 
 const BORDER_WIDTH_POINTS = 0.8;
+const OUTLINE_WIDTH_POINTS = 1.2;
 
 /** In world map units; thins the borders at world zoom, where they would hide small countries. */
 const MAX_BORDER_WIDTH = 20;
@@ -26,14 +28,19 @@ export const LandLayer = memo(function LandLayer({
   camera,
   size,
   fills,
+  outlinedIds = [],
   testID = 'map-land',
   children,
 }: LandLayerProps): ReactElement {
   const { colors } = useTheme();
   const bounds = getVisibleBounds(camera, size);
+  const landPaths = getLandPaths(bounds, camera.unitsPerPoint);
+  const outlines = landPaths.filter(
+    ({ countryId }) => countryId && outlinedIds.includes(countryId),
+  );
 
   const pathsByColor = new Map<string, string>();
-  for (const { countryId, path } of getLandPaths(bounds, camera.unitsPerPoint)) {
+  for (const { countryId, path } of landPaths) {
     const color = countryId === null ? colors.mapMutedLand : (fills[countryId] ?? colors.mapLand);
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + path);
   }
@@ -49,6 +56,16 @@ export const LandLayer = memo(function LandLayer({
           stroke={colors.mapBorder}
           strokeWidth={Math.min(BORDER_WIDTH_POINTS * camera.unitsPerPoint, MAX_BORDER_WIDTH)}
           strokeLinejoin="bevel"
+        />
+      ))}
+      {outlines.map(({ countryId, path }) => (
+        <Path
+          key={countryId}
+          d={path}
+          fill="none"
+          stroke={colors.textHeading}
+          strokeWidth={OUTLINE_WIDTH_POINTS * camera.unitsPerPoint}
+          strokeLinejoin="round"
         />
       ))}
       {children}

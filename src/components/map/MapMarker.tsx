@@ -59,7 +59,7 @@ const useStyles = defineStyles(({ colors, radius }) => ({
     height: DIAMETER,
     borderRadius: radius.pill,
     borderWidth: 1.5,
-    borderColor: colors.textMuted,
+    borderColor: colors.textBody,
     backgroundColor: colors.mapLand,
   },
   emphasized: {

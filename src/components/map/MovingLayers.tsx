@@ -58,7 +58,7 @@ export function MovingLayers({
             { transform: getLayerTransform(detailLayer, WORLD_LAYER) },
           ]}
         >
-          <LandLayer fills={fills} {...detailLayer} />
+          <LandLayer fills={fills} outlinedIds={emphasizedIds} {...detailLayer} />
         </View>
       </Animated.View>
       {markers.map((anchor) => (

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -24,6 +24,7 @@ interface WorldMapProps {
   label: string;
   /** A new object redraws the map, so memoize it. */
   fills?: MapFills;
+  /** These countries are also outlined. */
   labels?: readonly CountryLabel[];
   /** The camera moves to show these countries whenever they change. */
   focusIds?: readonly string[];
@@ -35,6 +36,7 @@ interface WorldMapProps {
 }
 
 const NO_FILLS: MapFills = {};
+const NO_LABELS: CountryLabel[] = [];
 
 /** The pannable, zoomable map. It fills its parent. */
 export function WorldMap(props: WorldMapProps): ReactElement {
@@ -49,7 +51,7 @@ function MapViewport({
   frame,
   label,
   fills = NO_FILLS,
-  labels = [],
+  labels = NO_LABELS,
   focusIds = [],
   onCountryPress,
   onTap,
@@ -62,6 +64,7 @@ function MapViewport({
     onTap?.(tap);
     onCountryPress?.(findTappedCountry(tap));
   });
+  const labeledIds = useMemo(() => labels.map(({ countryId }) => countryId), [labels]);
 
   useImperativeHandle(ref, () => ({ moveCamera }), [moveCamera]);
 
@@ -80,7 +83,7 @@ function MapViewport({
             settledCamera={settledCamera}
             viewport={viewport}
             fills={fills}
-            emphasizedIds={labels.map(({ countryId }) => countryId)}
+            emphasizedIds={labeledIds}
           />
           <MapLabels
             labels={labels}

@@ -3,6 +3,7 @@ import { Profiler } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { isWorkletFunction } from 'react-native-worklets';
 
 import { containsPoint } from '@/src/features/map/bounds';
 import {
@@ -48,6 +49,21 @@ async function holdGesture(testId: string, updates: object[]) {
     await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
   }
   return { release: () => changeState(State.ACTIVE, State.END) };
+}
+
+/** `scheduleOnRN` and the React callbacks that it receives, and a function that Jest replaces. */
+const EXEMPT_FUNCTION_NAMES = ['scheduleOnRN', 'settleCamera', 'onTap', 'cancelAnimation'];
+
+/**
+ * Follows the closures that the worklets Babel plugin captured. Jest runs any function, but a phone
+ * crashes on one that lacks the directive, or that was still undefined when its caller was defined.
+ */
+function findNonWorklets(entries): string[] {
+  return entries.flatMap(([name, value]) => {
+    if (value === undefined) return [name];
+    if (typeof value !== 'function' || EXEMPT_FUNCTION_NAMES.includes(name)) return [];
+    return isWorkletFunction(value) ? findNonWorklets(Object.entries(value.__closure)) : [name];
+  });
 }
 
 const PAN_UPDATES = [10, 20, 30].map((translationX) => ({ translationX, translationY: 0 }));
@@ -188,4 +204,14 @@ test('onCountryPress receives null for a tap on the sea', async () => {
   await tapMap({ x: 80, y: 280 });
 
   expect(onCountryPress.mock.calls).toEqual([[null]]);
+});
+
+test.each(['map-pan', 'map-pinch', 'map-tap'])('%s calls only worklets', async (testId) => {
+  await renderMap();
+  const callbacks = Object.entries(getByGestureTestId(testId).handlers).filter(
+    ([, value]) => typeof value === 'function',
+  );
+
+  expect(callbacks).not.toEqual([]);
+  expect(findNonWorklets(callbacks)).toEqual([]);
 });
