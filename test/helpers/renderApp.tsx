@@ -34,7 +34,8 @@ export async function renderApp({
   window = PHONE_WINDOW,
 }: RenderAppOptions = {}) {
   // Animations, list batches and retries then run only when a test advances the timers.
-  jest.useFakeTimers();
+  // Microtasks stay real, because a gesture reaches React through one.
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   const storage = createRecordStorage(services.keyValueStorage, { onFailure() {}, onDrain() {} });
   if (plan) await storage.writeOnce(planRecord, createPlan(plan));
   if (progress) await storage.writeOnce(progressRecord, createProgress(progress));
