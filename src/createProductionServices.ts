@@ -12,7 +12,7 @@ import { createNotificationReminders } from '@/src/services/notificationReminder
 import { secureTokenStore } from '@/src/services/secureTokenStore';
 import type { Services } from '@/src/services/services';
 import { createStoreBilling } from '@/src/services/storeBilling';
-import { systemLinks } from '@/src/services/systemLinks';
+import { createSystemLinks } from '@/src/services/systemLinks';
 import { systemScreenReader } from '@/src/services/systemScreenReader';
 import { systemTextSharing } from '@/src/services/systemTextSharing';
 
@@ -29,7 +29,7 @@ export function createProductionServices(apiUrl: string | undefined, clock: Cloc
     haptics: deviceHaptics,
     reminders: createNotificationReminders(),
     files: deviceFiles,
-    links: systemLinks,
+    links: createSystemLinks(),
     screenReader: systemScreenReader,
     textSharing: systemTextSharing,
     DateTimePicker: SystemDateTimePicker,
