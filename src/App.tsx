@@ -12,7 +12,7 @@ import { SaveFailureLayout } from '@/src/components/feedback/SaveFailureLayout';
 import { ToastHost } from '@/src/components/feedback/ToastHost';
 import { useEntitlementChecks } from '@/src/hooks/useEntitlementChecks';
 import { useReminderScheduling } from '@/src/hooks/useReminderScheduling';
-import { StoresProvider, useStoreState } from '@/src/hooks/useStores';
+import { StoresProvider, useServices, useStoreState } from '@/src/hooks/useStores';
 import { useTimeRefresh } from '@/src/hooks/useTimeRefresh';
 import { RootNavigator } from '@/src/navigation/RootNavigator';
 import { ErrorBoundary } from '@/src/screens/crash/ErrorBoundary';
@@ -47,9 +47,15 @@ function ThemedApp(): ReactElement {
   );
 }
 
-/** Themes the status bar, and the window background that shows during rotation. */
+/** Themes native UI, the status bar, and the window background that shows during rotation. */
 function SystemColors(): ReactElement {
   const { colors, isDark } = useTheme();
+  const { appearance } = useServices();
+  const preference = useStoreState('settings', (state) => state.settings.theme);
+
+  useEffect(() => {
+    appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [appearance, preference]);
 
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(colors.background);

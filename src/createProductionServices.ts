@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Appearance } from 'react-native';
 
 import { storeBillingModule } from '@/modules/store-billing';
 import { SystemDateTimePicker } from '@/src/components/picker/SystemDateTimePicker';
@@ -26,6 +27,7 @@ export function createProductionServices(apiUrl: string | undefined, clock: Cloc
     accountApi: createHttpAccountApi(apiUrl, clock),
     tokenStore: secureTokenStore,
     network: createNetInfoNetwork(),
+    appearance: Appearance,
     haptics: deviceHaptics,
     reminders: createNotificationReminders(),
     files: deviceFiles,

@@ -1,3 +1,4 @@
+import { createFakeAppearance } from '@/dev/fakes/createFakeAppearance';
 import { createFakeHaptics } from '@/dev/fakes/createFakeHaptics';
 import { createFakeReminders } from '@/dev/fakes/createFakeReminders';
 import { createFakeScreenReader } from '@/dev/fakes/createFakeScreenReader';
@@ -12,6 +13,7 @@ const SESSION_KEY = 'dev/session';
 /** Stand-ins for the services that have no browser implementation. */
 export function createBrowserServices(): Partial<Services> {
   return {
+    appearance: createFakeAppearance(),
     haptics: createFakeHaptics(),
     reminders: createFakeReminders(),
     tokenStore: {

@@ -2,6 +2,7 @@ import { createSeededRandom } from '@/src/features/random/random';
 import type { Services } from '@/src/services/services';
 
 import { createFakeAccountApi, type FakeAccountApi } from './createFakeAccountApi';
+import { createFakeAppearance, type FakeAppearance } from './createFakeAppearance';
 import { createFakeBilling, type FakeBilling } from './createFakeBilling';
 import { createFakeClock, type FakeClock } from './createFakeClock';
 import { createFakeFiles, type FakeFiles } from './createFakeFiles';
@@ -20,6 +21,7 @@ export interface FakeServices extends Services {
   billing: FakeBilling;
   accountApi: FakeAccountApi;
   network: FakeNetwork;
+  appearance: FakeAppearance;
   haptics: FakeHaptics;
   reminders: FakeReminders;
   files: FakeFiles;
@@ -37,6 +39,7 @@ export function createFakeServices(clock: FakeClock = createFakeClock()): FakeSe
     accountApi: createFakeAccountApi(clock),
     tokenStore: createFakeTokenStore(),
     network: createFakeNetwork(),
+    appearance: createFakeAppearance(),
     haptics: createFakeHaptics(),
     reminders: createFakeReminders(),
     files: createFakeFiles(),

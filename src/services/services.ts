@@ -1,6 +1,7 @@
 import type { Random } from '@/src/features/random/random';
 
 import type { AccountApi } from './accountApi';
+import type { Appearance } from './appearance';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './dateTimePicker';
@@ -24,6 +25,7 @@ export interface Services {
   accountApi: AccountApi;
   tokenStore: TokenStore;
   network: Network;
+  appearance: Appearance;
   haptics: Haptics;
   reminders: Reminders;
   files: Files;

@@ -43,6 +43,17 @@ describe('appearance', () => {
     expect(getTitle()).toHaveStyle({ color: palettes.dark.textHeading });
   });
 
+  test.each([
+    ['Dark', 'dark'],
+    ['System', 'unspecified'],
+  ])('choosing %s sets the native color scheme to %s', async (label, expectedScheme) => {
+    const { services } = await openSettings({ settings: { theme: 'light' } });
+
+    await pressByRole('radio', label);
+
+    expect(services.appearance.colorScheme).toBe(expectedScheme);
+  });
+
   test('High contrast applies the high-contrast palette', async () => {
     await openSettings();
 
