@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { getAchievementScore } from '@/src/features/achievements/achievements';
 import { getRatio } from '@/src/features/progress/scores';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Learner } from '@/src/types/learner';
-import { ACHIEVEMENT_IDS, type AchievementId } from '@/src/types/progress';
+import { ACHIEVEMENT_IDS, type AchievementId, type Score } from '@/src/types/progress';
 
 import { useStyles } from './ProgressScreen-styles';
 
@@ -25,7 +25,10 @@ const ICONS: Record<AchievementId, IconName> = {
   perfectDaily: 'star',
 };
 
-export function AchievementsCard({ learner }: { learner: Learner }): ReactElement {
+export const AchievementsCard = memo(function AchievementsCard({
+  progress,
+  unlockedSkills,
+}: Pick<Learner, 'progress' | 'unlockedSkills'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTwoColumn, isLargeText } = useScreenLayout();
@@ -38,21 +41,27 @@ export function AchievementsCard({ learner }: { learner: Learner }): ReactElemen
       <View style={styles.achievementGrid}>
         {ACHIEVEMENT_IDS.map((id) => (
           <View key={id} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
-            <AchievementTile id={id} learner={learner} />
+            <AchievementTile
+              id={id}
+              isUnlocked={progress.achievements.some((achievement) => achievement.id === id)}
+              {...getAchievementScore(id, progress, unlockedSkills)}
+            />
           </View>
         ))}
       </View>
     </Card>
   );
+});
+
+interface AchievementTileProps extends Score {
+  id: AchievementId;
+  isUnlocked: boolean;
 }
 
-function AchievementTile({ id, learner }: { id: AchievementId; learner: Learner }): ReactElement {
+function AchievementTile({ id, isUnlocked, score, total }: AchievementTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { progress, unlockedSkills } = learner;
   const name = t(`achievement.name.${id}`);
-  const isUnlocked = progress.achievements.some((achievement) => achievement.id === id);
-  const { score, total } = getAchievementScore(id, progress, unlockedSkills);
   const label = isUnlocked
     ? t('progress.achievements.unlocked', { name })
     : t('progress.achievements.locked', { name, score, total });

@@ -1,6 +1,7 @@
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,23 +9,33 @@ import { IconButton } from '@/src/components/button/IconButton';
 import { Card } from '@/src/components/card/Card';
 import { AppText } from '@/src/components/text/AppText';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
-import { formatLocalDate } from '@/src/features/calendar/localDate';
 import { QUESTIONS_PER_MINUTE } from '@/src/features/coaching/coachingUsage';
 import { countEarlierMonths, getActivityMonth } from '@/src/features/progress/activityMonth';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
-import type { Learner } from '@/src/types/learner';
+import type { Progress } from '@/src/types/progress';
 
 import { ActivityGrid } from './ActivityGrid';
 import { useStyles } from './ProgressScreen-styles';
 
-export function ActivityCard({ learner }: { learner: Learner }): ReactElement {
+interface ActivityCardProps {
+  activity: Progress['activity'];
+  /** Local date as `YYYY-MM-DD`. */
+  today: string;
+  dailyMinutes: number;
+}
+
+export const ActivityCard = memo(function ActivityCard({
+  activity,
+  today,
+  dailyMinutes,
+}: ActivityCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useScreenLayout();
   const [monthsAgo, setMonthsAgo] = useState(0);
-  const { plan, progress, now } = learner;
-  const month = subMonths(startOfMonth(now), monthsAgo);
-  const { weeks, activeDayCount, answerCount } = getActivityMonth(progress.activity, month);
+  const currentMonth = startOfMonth(parseISO(today));
+  const month = subMonths(currentMonth, monthsAgo);
+  const { weeks, activeDayCount, answerCount } = getActivityMonth(activity, month);
   const answers = t('progress.activity.answers', { count: answerCount });
 
   return (
@@ -40,7 +51,7 @@ export function ActivityCard({ learner }: { learner: Learner }): ReactElement {
         <IconButton
           icon="chevron-back"
           label={t('progress.activity.previousMonth')}
-          disabled={monthsAgo >= countEarlierMonths(progress.activity, now)}
+          disabled={monthsAgo >= countEarlierMonths(activity, currentMonth)}
           onPress={() => setMonthsAgo(monthsAgo + 1)}
         />
         <IconButton
@@ -53,9 +64,9 @@ export function ActivityCard({ learner }: { learner: Learner }): ReactElement {
       <ActivityGrid
         weeks={weeks}
         monthName={t('progress.activity.monthName', { date: month })}
-        today={formatLocalDate(now)}
-        goalAnswerCount={plan.dailyMinutes * QUESTIONS_PER_MINUTE}
+        today={today}
+        goalAnswerCount={dailyMinutes * QUESTIONS_PER_MINUTE}
       />
     </Card>
   );
-}
+});

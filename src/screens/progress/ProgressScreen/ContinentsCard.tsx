@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,11 @@ import { useStyles } from './ProgressScreen-styles';
 
 const SEGMENT_LEVELS: MasteryLevel[] = ['mastered', 'learning', 'started'];
 
-export function ContinentsCard({ levels }: { levels: MasteryLevels }): ReactElement {
+export const ContinentsCard = memo(function ContinentsCard({
+  levels,
+}: {
+  levels: MasteryLevels;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -39,7 +43,7 @@ export function ContinentsCard({ levels }: { levels: MasteryLevels }): ReactElem
       <MasteryLegend levels={SEGMENT_LEVELS} />
     </Card>
   );
-}
+});
 
 function ContinentRow({ name, levels }: { name: Continent; levels: MasteryLevels }): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/button/Button';
@@ -19,15 +19,14 @@ import type { ReviewItem } from '@/src/types/review';
 
 import { useStyles } from './ProgressScreen-styles';
 
-export function HardestItemsCard({ learner }: { learner: Learner }): ReactElement {
+export const HardestItemsCard = memo(function HardestItemsCard({
+  progress,
+  unlockedSkills,
+}: Pick<Learner, 'progress' | 'unlockedSkills'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const openDestination = useOpenDestination();
-  const { progress, unlockedSkills } = learner;
-  const items = useMemo(
-    () => getHardestItems(progress.items, unlockedSkills),
-    [progress.items, unlockedSkills],
-  );
+  const items = getHardestItems(progress.items, unlockedSkills);
 
   return (
     <Card style={styles.columnCard}>
@@ -48,7 +47,7 @@ export function HardestItemsCard({ learner }: { learner: Learner }): ReactElemen
       )}
     </Card>
   );
-}
+});
 
 function HardestItemRow({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation();

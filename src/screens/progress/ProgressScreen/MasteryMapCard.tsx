@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,10 @@ interface MasteryMapCardProps {
   fills: MapFills;
 }
 
-export function MasteryMapCard({ levels, fills }: MasteryMapCardProps): ReactElement {
+export const MasteryMapCard = memo(function MasteryMapCard({
+  levels,
+  fills,
+}: MasteryMapCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -40,4 +43,4 @@ export function MasteryMapCard({ levels, fills }: MasteryMapCardProps): ReactEle
       <MasteryLegend />
     </Card>
   );
-}
+});

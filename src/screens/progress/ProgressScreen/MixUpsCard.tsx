@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,10 +17,13 @@ import { useStyles } from './ProgressScreen-styles';
 
 const MAX_PAIR_COUNT = 5;
 
-export function MixUpsCard({ learner }: { learner: Learner }): ReactElement {
+export const MixUpsCard = memo(function MixUpsCard({
+  progress,
+  unlockedSkills,
+}: Pick<Learner, 'progress' | 'unlockedSkills'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pairs = getMixUpPairs(learner.progress.mixUps, learner.unlockedSkills);
+  const pairs = getMixUpPairs(progress.mixUps, unlockedSkills);
 
   return (
     <Card style={styles.columnCard}>
@@ -31,7 +34,7 @@ export function MixUpsCard({ learner }: { learner: Learner }): ReactElement {
       {pairs.length === 0 && <AppText color="textMuted">{t('progress.mixUps.empty')}</AppText>}
     </Card>
   );
-}
+});
 
 function MixUpRow({ countryIds, count }: MixUpPair): ReactElement {
   const { t } = useTranslation();

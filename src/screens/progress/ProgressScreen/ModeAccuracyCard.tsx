@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,9 @@ import type { Progress, Score } from '@/src/types/progress';
 import { BarRow } from './BarRow';
 import { useStyles } from './ProgressScreen-styles';
 
-export function ModeAccuracyCard({ totals }: Pick<Progress, 'totals'>): ReactElement {
+export const ModeAccuracyCard = memo(function ModeAccuracyCard({
+  totals,
+}: Pick<Progress, 'totals'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -26,7 +28,7 @@ export function ModeAccuracyCard({ totals }: Pick<Progress, 'totals'>): ReactEle
       </View>
     </Card>
   );
-}
+});
 
 function ModeRow({ name, score }: { name: string; score: Score }): ReactElement {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { StreakBadge } from '@/src/components/badge/StreakBadge';
 import { TabHeader } from '@/src/components/header/TabHeader';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
+import { formatLocalDate } from '@/src/features/calendar/localDate';
 import { getCurrentStreak } from '@/src/features/streak/streak';
 import { useLearner } from '@/src/hooks/useLearner';
 import { useMastery } from '@/src/hooks/useMastery';
@@ -21,12 +22,13 @@ import { MixUpsCard } from './MixUpsCard';
 import { ModeAccuracyCard } from './ModeAccuracyCard';
 import { SummaryTiles } from './SummaryTiles';
 
+/** `now` changes on every navigation, so the large cards are memoized and do not receive it. */
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const learner = useLearner();
   const { levels, fills } = useMastery();
-  const { progress, now } = learner;
+  const { plan, progress, unlockedSkills, now } = learner;
   const hasAnswers = Object.keys(progress.activity).length > 0;
   const streakBadge = <StreakBadge count={getCurrentStreak(progress.streak, now)} />;
 
@@ -48,16 +50,22 @@ export function ProgressScreen(): ReactElement {
           </>
         }
       />
-      <AchievementsCard learner={learner} />
+      <AchievementsCard progress={progress} unlockedSkills={unlockedSkills} />
       {hasAnswers && (
         <>
           <Columns
-            left={<HardestItemsCard learner={learner} />}
-            right={<MixUpsCard learner={learner} />}
+            left={<HardestItemsCard progress={progress} unlockedSkills={unlockedSkills} />}
+            right={<MixUpsCard progress={progress} unlockedSkills={unlockedSkills} />}
           />
           <Columns
             left={<ContinentsCard levels={levels} />}
-            right={<ActivityCard learner={learner} />}
+            right={
+              <ActivityCard
+                activity={progress.activity}
+                today={formatLocalDate(now)}
+                dailyMinutes={plan.dailyMinutes}
+              />
+            }
           />
         </>
       )}
