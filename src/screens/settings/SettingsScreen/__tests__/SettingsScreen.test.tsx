@@ -45,7 +45,7 @@ describe('appearance', () => {
 
   test.each([
     ['Dark', 'dark'],
-    ['System', 'unspecified'],
+    ['Auto', 'unspecified'],
   ])('choosing %s sets the native color scheme to %s', async (label, expectedScheme) => {
     const { services } = await openSettings({ settings: { theme: 'light' } });
 
