@@ -4,10 +4,17 @@ import { getCountry } from '@/src/data/countries';
 import { openTab, pressButton } from '@/test/helpers/interactions';
 import { createMixUp } from '@/test/helpers/progressBuilders';
 import { openProgress } from '@/test/helpers/progressScreen';
-import { answerWrongly, finishSession, getChoiceTexts, readQuestion } from '@/test/helpers/quiz';
+import {
+  answerQuestions,
+  answerWrongly,
+  finishSession,
+  getChoiceTexts,
+  readQuestion,
+} from '@/test/helpers/quiz';
 import { renderApp } from '@/test/helpers/renderApp';
 
 const PAIR_NAME = /Slovakia vs\. Slovenia/;
+const PAIR_TEXTS = ['Slovakia', 'Slovenia', 'Bratislava', 'Ljubljana'];
 const mixUps = [
   createMixUp('SVK', 'SVN', { count: 2 }),
   createMixUp('SVN', 'SVK', { skill: 'capitalToCountry' }),
@@ -82,8 +89,7 @@ test('a drill question offers both countries as choices', async () => {
 
   await pressButton('Practice both');
 
-  const pairTexts = ['Slovakia', 'Slovenia', 'Bratislava', 'Ljubljana'];
-  expect(getChoiceTexts().filter((text) => pairTexts.includes(text))).toHaveLength(2);
+  expect(getChoiceTexts().filter((text) => PAIR_TEXTS.includes(text))).toHaveLength(2);
 });
 
 test('a pair leaves the list after two drills without a miss', async () => {
@@ -94,4 +100,20 @@ test('a pair leaves the list after two drills without a miss', async () => {
   await completeDrill();
 
   expect(screen.getByText(/^No mix-ups right now/)).toBeVisible();
+});
+
+test('says that the pair is sorted out on return from the drill that resolved it', async () => {
+  await openMixUp({ progress: { mixUps: [createMixUp('SVK', 'SVN', { correctStreak: 1 })] } });
+  await pressButton('Practice both');
+  // A miss queues a retry, so the drill is still running after the resolving answer.
+  while (readQuestion().answerText !== 'Bratislava') {
+    await pressButton(getChoiceTexts().find((text) => !PAIR_TEXTS.includes(text)));
+    await pressButton('Continue');
+  }
+
+  await answerQuestions([true]);
+  await pressButton('Close');
+  await pressButton('Leave');
+
+  expect(screen.getByText('Sorted out. Nice work!')).toBeVisible();
 });
