@@ -9,7 +9,12 @@ interface Layer {
   size: Size;
 }
 
-type LayerTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
+type LayerTransform = [
+  { translateX: number },
+  { translateY: number },
+  { scaleX: number },
+  { scaleY: number },
+];
 
 /** The detail layer extends past the viewport, so that a short pan stays sharp. */
 const OVERSCAN_RATIO = 1.5;
@@ -42,9 +47,8 @@ export function getLayerTransform(layer: Layer, parent: Layer): LayerTransform {
   'worklet';
   const corner = toWorldPoint({ x: 0, y: 0 }, layer.camera, layer.size);
   const { x, y } = toScreenPoint(corner, parent.camera, parent.size);
-  return [
-    { translateX: x },
-    { translateY: y },
-    { scale: layer.camera.unitsPerPoint / parent.camera.unitsPerPoint },
-  ];
+  const scale = layer.camera.unitsPerPoint / parent.camera.unitsPerPoint;
+  // `{ scale }` would also scale z. At full zoom the determinant is then below 1e-5, where Android
+  // treats the matrix as singular and hides the view.
+  return [{ translateX: x }, { translateY: y }, { scaleX: scale }, { scaleY: scale }];
 }

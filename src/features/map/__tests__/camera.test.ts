@@ -91,15 +91,26 @@ test('getLayerTransform moves a point of the layer to where its parent shows tha
     fc.property(anyPoint, anyCamera, anyViewport, (point, camera, size) => {
       const { x, y } = toScreenPoint(point, WORLD_LAYER.camera, WORLD_LAYER.size);
 
-      const [{ translateX }, { translateY }, { scale }] = getLayerTransform(WORLD_LAYER, {
-        camera,
-        size,
-      });
+      const [{ translateX }, { translateY }, { scaleX }, { scaleY }] = getLayerTransform(
+        WORLD_LAYER,
+        {
+          camera,
+          size,
+        },
+      );
 
       expect(toScreenPoint(point, camera, size)).toEqual({
-        x: expect.closeTo(translateX + x * scale),
-        y: expect.closeTo(translateY + y * scale),
+        x: expect.closeTo(translateX + x * scaleX),
+        y: expect.closeTo(translateY + y * scaleY),
       });
     }),
   );
+});
+
+test("the detail layer's transform at full zoom is not singular on Android", () => {
+  const camera = { x: 0, y: 0, unitsPerPoint: MIN_UNITS_PER_POINT };
+
+  const [, , { scaleX }, { scaleY }] = getLayerTransform({ camera, size: PHONE }, WORLD_LAYER);
+
+  expect(scaleX * scaleY).toBeGreaterThan(1e-5);
 });
