@@ -35,11 +35,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typography } = useTheme();
+  // iOS does not shrink `lineHeight`, so text in a slightly shorter frame would drop to 4 points.
+  const fittingStyle = textProps.adjustsFontSizeToFit && { lineHeight: undefined };
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align }, fittingStyle, style]}
       {...textProps}
     />
   );
