@@ -35,5 +35,7 @@ const useStyles = defineStyles(({ colors, radius, size, spacing, typography }) =
     // No `lineHeight`: on iOS it moves the text of a single-line input off center.
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
+    // iOS recycles inputs, and an unset value keeps the spacing of a previous code field.
+    letterSpacing: 0,
   },
 }));
