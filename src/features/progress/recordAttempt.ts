@@ -31,7 +31,7 @@ export function recordAttempt(progress: Progress, attempt: Attempt, now: Date): 
     items: upsertItems(progress.items, [item]),
     mixUps: updateMixUps(progress.mixUps, attempt),
   };
-  return answer.isRetry ? reviewed : countFirstAttempt(reviewed, session, answer.correct, now);
+  return answer.isRetry ? reviewed : countFirstAttempt(reviewed, session, answer.correct);
 }
 
 function createAnswer(sessionId: string, attempt: Attempt): Answer {
@@ -53,12 +53,7 @@ function countActivity(activity: Progress['activity'], date: string): Progress['
   return { ...Object.fromEntries(recentEntries), [date]: 1 };
 }
 
-function countFirstAttempt(
-  progress: Progress,
-  session: Session,
-  correct: boolean,
-  now: Date,
-): Progress {
+function countFirstAttempt(progress: Progress, session: Session, correct: boolean): Progress {
   const { totals, dailyResults, coachingUsage } = progress;
   const { mode, scope } = session;
   const { score, total } = totals[mode] ?? { score: 0, total: 0 };
@@ -67,6 +62,6 @@ function countFirstAttempt(
     totals: { ...totals, [mode]: { score: score + Number(correct), total: total + 1 } },
     dailyResults: mode === 'daily' ? addDailyAnswer(dailyResults, scope, correct) : dailyResults,
     coachingUsage:
-      mode === 'coaching' ? countCoachingAnswer(coachingUsage, session, now) : coachingUsage,
+      mode === 'coaching' ? countCoachingAnswer(coachingUsage, session) : coachingUsage,
   };
 }

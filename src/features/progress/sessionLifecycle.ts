@@ -1,3 +1,4 @@
+import { keepSessionResumable } from '@/src/features/coaching/coachingUsage';
 import { applyPlacement } from '@/src/features/coaching/placement';
 import { updateStreak } from '@/src/features/streak/streak';
 import type { Progress } from '@/src/types/progress';
@@ -19,9 +20,12 @@ export function completeSession(progress: Progress, now: Date): Progress {
 
 /** Abandons the active session, if any. Its answers have already counted. */
 export function abandonSession(progress: Progress, now: Date): Progress {
-  const { activeSession } = progress;
+  const { activeSession, coachingUsage } = progress;
   if (!activeSession) return progress;
-  return endSession(progress, { ...activeSession, state: 'abandoned' }, now);
+  return {
+    ...endSession(progress, { ...activeSession, state: 'abandoned' }, now),
+    coachingUsage: keepSessionResumable(coachingUsage, activeSession),
+  };
 }
 
 function endSession(progress: Progress, session: Session, now: Date): Progress {

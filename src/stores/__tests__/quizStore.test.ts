@@ -81,7 +81,32 @@ describe('coaching usage', () => {
     });
   });
 
-  it('belongs to the date of the first answer', async () => {
+  it('keeps one question after a kill during the last retries', async () => {
+    await app.playSession(COACHING, [...repeatResult(true, 9), false]);
+    const relaunched = await launchStores(app.storage.values);
+    expect(relaunched.getProgress().coachingUsage.remainingCount).toBe(1);
+  });
+
+  it('offers no more remaining questions than an edited plan has', async () => {
+    const { plan, savePlan } = app.stores.plan.getState();
+    savePlan({ ...plan, dailyMinutes: 15 });
+    await app.playSession(COACHING, [true]);
+    app.getQuiz().leaveSession();
+    savePlan({ ...plan, dailyMinutes: 5 });
+    app.getQuiz().startSession(COACHING);
+    expect(app.getQuiz().run.questions).toHaveLength(10);
+  });
+
+  it("does not count yesterday's remainder as today's session", async () => {
+    await app.playSession(COACHING, repeatResult(true, 8));
+    app.getQuiz().leaveSession();
+    app.getQuiz().startSession(COACHING);
+    app.clock.advance({ days: 1 });
+    await app.answerQuestions([true, true]);
+    expect(app.getProgress().coachingUsage.date).toBe('2027-01-08');
+  });
+
+  it('keeps its date when the session continues past midnight', async () => {
     await app.playSession(COACHING, [true]);
     app.clock.advance({ days: 1 });
     await app.answerQuestions([true]);
