@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { findLinkedCode } from '@/src/features/classQuiz/classLink';
@@ -27,6 +27,14 @@ export function useClassLinks(
   );
 
   useEffect(() => {
-    if (params && canNavigate) navigation.navigate('JoinClassQuiz', params);
+    if (!params || !canNavigate) return;
+    // Closes every screen above the tabs, so a running quiz asks for its leave confirmation.
+    navigation.dispatch((state) =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [state.routes[0], { name: 'JoinClassQuiz', params }],
+      }),
+    );
   }, [navigation, params, canNavigate]);
 }

@@ -79,3 +79,23 @@ it('a link that arrives before onboarding opens after it', async () => {
   for (const name of ['Next', 'Next', 'Not now']) await pressButton(name);
   expect(await screen.findByText('Capitals · Melanesia · 4 questions')).toBeOnTheScreen();
 });
+
+describe('a link that arrives during a quiz', () => {
+  beforeEach(async () => {
+    const { services } = await renderApp();
+    await pressButton('Start');
+    await answerQuestions([true]);
+    await act(async () => services.links.emitUrl(formatClassLink(code)));
+  });
+
+  it('opens after the leave confirmation', async () => {
+    await pressButton('Leave');
+    await pressButton('Start quiz');
+    expect(screen.getByLabelText('Question 1 of 4')).toBeOnTheScreen();
+  });
+
+  it('is dropped when the learner keeps going', async () => {
+    await pressButton('Keep going');
+    expect(screen.getByLabelText('Question 2 of 20')).toBeOnTheScreen();
+  });
+});
