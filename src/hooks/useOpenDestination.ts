@@ -19,16 +19,20 @@ type OpenDestination = (destination: Destination, method?: keyof typeof ACTION_C
 export function useOpenDestination(): OpenDestination {
   const navigation = useNavigation();
   const { clock } = useServices();
-  const { entitlement, progress, quiz } = useStores();
+  const { entitlement, progress, quiz, time } = useStores();
 
   return useCallback(
     (destination, method = 'navigate') => {
+      // The second tap of a double tap can arrive after the screen has lost focus.
+      if (!navigation.isFocused()) return;
       const now = clock.getNow();
       const isPro = hasProAccess(entitlement.getState().entitlements, now);
       const { coachingUsage } = progress.getState().progress;
       const createAction = ACTION_CREATORS[method];
 
       if (!hasAccess(destination, { isPro, coachingUsage, now })) {
+        // The Paywall closes itself if Pro is valid at the time that it renders with.
+        time.getState().refreshNow();
         navigation.navigate('Paywall', { destination });
       } else if (destination.type === 'atlasEntry') {
         navigation.dispatch(createAction('AtlasDetail', { countryId: destination.countryId }));
@@ -38,6 +42,6 @@ export function useOpenDestination(): OpenDestination {
         navigation.dispatch(createAction('Quiz'));
       }
     },
-    [navigation, clock, entitlement, progress, quiz],
+    [navigation, clock, entitlement, progress, quiz, time],
   );
 }

@@ -24,6 +24,7 @@ import { PaywallScreen } from '@/src/screens/subscription/PaywallScreen/PaywallS
 import { useTheme } from '@/src/theme/ThemeProvider';
 
 import { createNavigationTheme } from './navigationTheme';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useClassLinks } from './useClassLinks';
@@ -42,7 +43,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer ref={navigation} theme={navigationTheme} onStateChange={refreshNow}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         {hasPlan ? (
           <>
             <Stack.Screen

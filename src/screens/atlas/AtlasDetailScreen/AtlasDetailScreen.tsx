@@ -16,8 +16,7 @@ export function AtlasDetailScreen({
   const country = getCountry(route.params.countryId);
 
   function openNeighbor(countryId: string): void {
-    // The second tap of a double tap arrives after this screen has lost focus.
-    if (navigation.isFocused()) openDestination({ type: 'atlasEntry', countryId }, 'push');
+    openDestination({ type: 'atlasEntry', countryId }, 'push');
   }
 
   return (

@@ -11,6 +11,7 @@ import {
   isDraftComplete,
 } from '@/src/features/plan/planDraft';
 import { useStoreState } from '@/src/hooks/useStores';
+import { renderScreenLayout } from '@/src/navigation/renderScreenLayout';
 
 import { OnboardingStep, type StepName } from './OnboardingStep';
 import { ReminderStep } from './ReminderStep';
@@ -25,7 +26,7 @@ export function OnboardingScreen(): ReactElement {
   const nextLabel = t('plan.onboarding.next');
 
   return (
-    <Steps.Navigator screenOptions={{ headerShown: false }}>
+    <Steps.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Steps.Screen name="goal">
         {({ navigation }) => (
           <OnboardingStep

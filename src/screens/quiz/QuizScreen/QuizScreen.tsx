@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/src/components/dialog/ConfirmDialog';
+import { DoubleTapGuard } from '@/src/components/layout/DoubleTapGuard';
 import { Screen } from '@/src/components/layout/Screen';
 import { getCurrentFeedback, getCurrentQuestion } from '@/src/features/quiz/quizRun';
 import { useIsScreenReaderEnabled } from '@/src/hooks/useIsScreenReaderEnabled';
@@ -77,6 +78,7 @@ export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactElemen
         onConfirm={confirmLeave}
         onCancel={() => setLeaveAction(null)}
       />
+      {!leaveAction && <DoubleTapGuard />}
     </Screen>
   );
 }

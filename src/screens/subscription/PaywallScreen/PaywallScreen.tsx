@@ -26,8 +26,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
   const continueToDestination = useEffectEvent(() => {
     showToast(t('subscription.unlocked'), 'success');
-    navigation.goBack();
-    if (destination) openDestination(destination, 'push');
+    if (destination) openDestination(destination, 'replace');
+    else navigation.goBack();
   });
 
   // Pro can come from a purchase, a restore, an approved pending purchase or a sign-in.

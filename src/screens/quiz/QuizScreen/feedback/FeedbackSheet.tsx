@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AtlasButton } from '@/src/components/atlas/AtlasButton';
 import { Button } from '@/src/components/button/Button';
 import { Flag } from '@/src/components/flag/Flag';
+import { DoubleTapGuard } from '@/src/components/layout/DoubleTapGuard';
 import { Mascot } from '@/src/components/mascot/Mascot';
 import { AppText } from '@/src/components/text/AppText';
 import type { Feedback } from '@/src/features/quiz/quizRun';
@@ -55,6 +56,8 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
           onPress={onContinue}
           style={styles.continueButton}
         />
+        {/* Continue appears in the position of Check. */}
+        {question.format === 'typed' && <DoubleTapGuard />}
       </View>
     </View>
   );
