@@ -27,14 +27,13 @@ export function useClassLinks(
   );
 
   useEffect(() => {
-    if (!params || !canNavigate) return;
+    const state = canNavigate ? navigation.getRootState() : undefined;
+    if (!params || !state) return;
     // Closes every screen above the tabs, so a running quiz asks for its leave confirmation.
-    navigation.dispatch((state) =>
-      CommonActions.reset({
-        ...state,
-        index: 1,
-        routes: [state.routes[0], { name: 'JoinClassQuiz', params }],
-      }),
-    );
+    const routes = [state.routes[0], { name: 'JoinClassQuiz', params }];
+    navigation.dispatch({
+      ...CommonActions.reset({ ...state, index: 1, routes }),
+      target: state.key,
+    });
   }, [navigation, params, canNavigate]);
 }
