@@ -24,3 +24,6 @@ jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
   addListener() {},
   removeListeners() {},
 }));
+
+// React Native sets this on a phone. Without it, React Navigation runs its layout effects late.
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
