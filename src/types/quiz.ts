@@ -66,6 +66,7 @@ export interface Attempt {
   /** The country that the response names, if it names one. */
   chosenId: string | null;
   correct: boolean;
-  isMisspelled: boolean;
+  /** The accepted name that a typed response misspells. */
+  correctSpelling: string | null;
   ms: number;
 }

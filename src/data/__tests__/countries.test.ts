@@ -99,3 +99,7 @@ test.each([
 ])('isCountryId(%s) is %s', (id, expectedResult) => {
   expect(isCountryId(id)).toBe(expectedResult);
 });
+
+test('no capital note refers to the capital by a pronoun', () => {
+  expect(findIds(({ capitalNote }) => /^Its?\b|\bhere\b/.test(capitalNote ?? ''))).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import type { Attempt, LearnerResponse, Question } from '@/src/types/quiz';
 
-import { findCountryIdByAnswer, gradeTypedAnswer } from './typedAnswer';
+import { findCorrectSpelling, findCountryIdByAnswer, gradeTypedAnswer } from './typedAnswer';
 
 export function gradeResponse(question: Question, response: LearnerResponse, ms: number): Attempt {
   const { countryId, skill } = question;
@@ -10,7 +10,7 @@ export function gradeResponse(question: Question, response: LearnerResponse, ms:
     ms,
     chosenId: null,
     correct: false,
-    isMisspelled: false,
+    correctSpelling: null,
   };
   switch (response.type) {
     case 'skip':
@@ -19,9 +19,12 @@ export function gradeResponse(question: Question, response: LearnerResponse, ms:
       return { ...miss, chosenId: response.countryId, correct: response.countryId === countryId };
     case 'text': {
       const grade = gradeTypedAnswer(response.text, countryId, skill);
-      return grade === 'wrong'
-        ? { ...miss, chosenId: findCountryIdByAnswer(response.text, skill) }
-        : { ...miss, chosenId: countryId, correct: true, isMisspelled: grade === 'misspelled' };
+      if (grade === 'wrong') {
+        return { ...miss, chosenId: findCountryIdByAnswer(response.text, skill) };
+      }
+      const correctSpelling =
+        grade === 'misspelled' ? findCorrectSpelling(response.text, countryId, skill) : null;
+      return { ...miss, chosenId: countryId, correct: true, correctSpelling };
     }
   }
 }

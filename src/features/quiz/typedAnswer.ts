@@ -19,14 +19,22 @@ interface NameKeys {
 
 const nameKeysByCountryId: Record<string, NameKeys> = {};
 
+function listNames(country: Country): string[] {
+  return [country.name, ...country.alternativeNames];
+}
+
+function listCapitals(country: Country): string[] {
+  return [country.capital, ...country.alternativeCapitals];
+}
+
 function createKeys(names: string[]): string[] {
   return names.flatMap(getSpellings).map(removeSpaces);
 }
 
 function getNameKeys(country: Country): NameKeys {
   nameKeysByCountryId[country.id] ??= {
-    names: createKeys([country.name, ...country.alternativeNames]),
-    capitals: createKeys([country.capital, ...country.alternativeCapitals]),
+    names: createKeys(listNames(country)),
+    capitals: createKeys(listCapitals(country)),
     formerNames: createKeys(country.formerNames),
   };
   return nameKeysByCountryId[country.id];
@@ -69,6 +77,16 @@ export function gradeTypedAnswer(text: string, countryId: string, skill: Skill):
     isWithinDistance(typedKey, key, distance - 1),
   );
   return hasNearerName ? 'wrong' : 'misspelled';
+}
+
+/** Returns the accepted name nearest to `text`: "Cape Town", not "Pretoria", for "Cape Twon". */
+export function findCorrectSpelling(text: string, countryId: string, skill: Skill): string | null {
+  const country = getCountry(countryId);
+  const typedKey = removeSpaces(normalizeName(text));
+  const distance = findTypoDistance(typedKey, getAcceptedKeys(country, skill));
+  if (distance === null) return null;
+  const names = skill === 'countryToCapital' ? listCapitals(country) : listNames(country);
+  return names.find((name) => findTypoDistance(typedKey, createKeys([name])) === distance) ?? null;
 }
 
 /** Returns the country for which `text` would be accepted in a `skill` question, if any. */

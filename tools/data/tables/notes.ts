@@ -1,19 +1,20 @@
 // Text for learners, keyed by country id.
 
+// In quiz feedback a note can follow the country's name, so it never calls the capital "it" or "here".
 export const CAPITAL_NOTES: Record<string, string> = {
   BDI: 'Bujumbura was the capital until 2019.',
   BEN: 'The government sits in Cotonou.',
   BOL: 'The government sits in La Paz.',
-  CHE: 'Capital in practice, not in law.',
+  CHE: 'Bern is the capital in practice, not in law.',
   CIV: 'Much of the government is in Abidjan.',
-  GNQ: 'It replaced Malabo in 2026.',
-  IDN: 'A move to Nusantara is planned.',
-  ISR: 'Its status is disputed; most embassies are in Tel Aviv.',
+  GNQ: 'Malabo was the capital until 2026.',
+  IDN: 'A new capital, Nusantara, is planned.',
+  ISR: 'The status of Jerusalem is disputed; most embassies are in Tel Aviv.',
   LKA: 'Colombo is the commercial capital.',
   MYS: 'The government sits in Putrajaya.',
   NLD: 'The government sits in The Hague.',
-  NRU: 'No official capital; the government sits here.',
-  PSE: 'Seat of government; Palestine claims East Jerusalem as its capital.',
+  NRU: 'There is no official capital; the government sits in Yaren.',
+  PSE: 'The government sits in Ramallah; Palestine claims East Jerusalem as its capital.',
   SWZ: 'Lobamba is the royal and legislative capital.',
   TZA: 'Dar es Salaam is the former capital.',
   YEM: 'Aden is the temporary seat of government.',

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
 import { countries } from '@/src/data/countries';
-import { findCountryIdByAnswer, gradeTypedAnswer } from '@/src/features/quiz/typedAnswer';
+import {
+  findCorrectSpelling,
+  findCountryIdByAnswer,
+  gradeTypedAnswer,
+} from '@/src/features/quiz/typedAnswer';
 
 const anyCountry = fc.constantFrom(...countries);
 
@@ -151,4 +155,13 @@ describe('findCountryIdByAnswer', () => {
   ] as const)('"%s" in a %s question is %s', (text, skill, expectedId) => {
     expect(findCountryIdByAnswer(text, skill)).toBe(expectedId);
   });
+});
+
+test.each([
+  ['Pretorea', 'Pretoria', 'ZAF', 'countryToCapital'],
+  ['Cape Twon', 'Cape Town', 'ZAF', 'countryToCapital'],
+  ['Ivory Cost', 'Ivory Coast', 'CIV', 'flag'],
+  ['St Lusia', 'Saint Lucia', 'LCA', 'flag'],
+])('findCorrectSpelling corrects "%s" to "%s"', (text, expectedSpelling, countryId, skill) => {
+  expect(findCorrectSpelling(text, countryId, skill)).toBe(expectedSpelling);
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressButton, pressByRole, enterText } from '@/test/helpers/interactions';
 import { answerQuestions, answerWrongly, readQuestion } from '@/test/helpers/quiz';
@@ -32,6 +33,14 @@ it('feedback includes the capital note', async () => {
   expect(
     screen.getByText(/^Amsterdam is the capital of the Netherlands\..*The Hague/),
   ).toBeOnTheScreen();
+});
+
+it('an announced answer that ends with a period gets no second one', async () => {
+  await startCapitalQuestion('USA');
+  await answerWrongly();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining("It's Washington, D.C. "),
+  );
 });
 
 it('a missed new item in coaching gets a teaching card', async () => {

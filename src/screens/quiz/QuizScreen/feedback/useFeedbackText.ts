@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getCountry } from '@/src/data/countries';
-import { getNameInSentence } from '@/src/features/atlas/names';
-import { getAnswerText } from '@/src/features/quiz/questions';
+import { getAreaInSentence, getNameInSentence } from '@/src/features/atlas/names';
 import type { Feedback } from '@/src/features/quiz/quizRun';
 import { CAPITAL_SKILLS } from '@/src/features/review/topics';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
@@ -19,14 +18,14 @@ interface FeedbackText {
 export function useFeedbackText(feedback: Feedback): FeedbackText {
   const { t } = useTranslation();
   const { describeMiss } = useMapText();
-  const { question, chosenId, correct, isMisspelled, willRetry } = feedback;
+  const { question, chosenId, correct, correctSpelling, willRetry } = feedback;
   const { countryId, skill, format } = question;
   const facts = getFacts(countryId);
   const fact = t(`quiz.feedback.fact.${skill}`, facts);
   const note = CAPITAL_SKILLS.includes(skill) ? getCountry(countryId).capitalNote : null;
 
   function getTitle(): string {
-    if (isMisspelled) return t('quiz.feedback.misspelled', { answer: getAnswerText(question) });
+    if (correctSpelling) return t('quiz.feedback.misspelled', { answer: correctSpelling });
     if (correct) return t('quiz.feedback.correct');
     if (format === 'mapTap' && chosenId) return t('quiz.feedback.wrongTap', getFacts(chosenId));
     return t('quiz.feedback.wrong', {
@@ -50,14 +49,23 @@ export function useFeedbackText(feedback: Feedback): FeedbackText {
     .join(' ');
   useAnnouncement(
     t(correct ? 'quiz.feedback.correctAnnouncement' : 'quiz.feedback.wrongAnnouncement', {
-      title,
+      title: endSentence(title),
       detail,
     }),
   );
   return { title, detail, fact };
 }
 
-function getFacts(countryId: string): { name: string; capital: string; region: string } {
+function getFacts(countryId: string): { name: string; capital: string; area: string } {
   const country = getCountry(countryId);
-  return { name: getNameInSentence(country), capital: country.capital, region: country.region };
+  return {
+    name: getNameInSentence(country),
+    capital: country.capital,
+    area: getAreaInSentence(country),
+  };
+}
+
+/** Adds a period unless `text` ends like "Nice!" or "Washington, D.C.". */
+function endSentence(text: string): string {
+  return /[.!]$/.test(text) ? text : `${text}.`;
 }
