@@ -12,12 +12,14 @@ import {
   getCurrentFeedback,
   getCurrentQuestion,
   isRunFinished,
+  pauseRun,
+  resumeRun,
   startRun,
   type QuizRun,
 } from '@/src/features/quiz/quizRun';
 import { createSession } from '@/src/features/quiz/session';
 import { createSummary, type SessionSummary } from '@/src/features/quiz/summary';
-import { isPaused, pauseTimer, resumeTimer } from '@/src/features/timed/timer';
+import { isPaused } from '@/src/features/timed/timer';
 import type { Services } from '@/src/services/services';
 import type { Progress } from '@/src/types/progress';
 import type { LearnerResponse, SessionRequest } from '@/src/types/quiz';
@@ -37,9 +39,9 @@ export interface QuizState {
   /** Does nothing if the current question is already answered. */
   submitResponse: (response: LearnerResponse) => void;
   showNextQuestion: () => void;
-  pauseCountdown: () => void;
-  /** Resumes with a new question, because the learner could look up the hidden one. */
-  resumeCountdown: () => void;
+  /** Stops the time taken, and the countdown of a timed session. */
+  pauseSession: () => void;
+  resumeSession: () => void;
   /** Completes a timed session whose deadline has passed. */
   checkDeadline: () => void;
   leaveSession: () => void;
@@ -105,15 +107,13 @@ export function createQuizStore(
         if (!run || !getCurrentFeedback(run) || isPaused(run.timer)) return;
         set({ run: advanceRun(run, clock.getNow(), random) });
       },
-      pauseCountdown: () => {
+      pauseSession: () => {
         const run = getActiveRun();
-        if (run?.timer) set({ run: { ...run, timer: pauseTimer(run.timer, clock.getNow()) } });
+        if (run) set({ run: pauseRun(run, clock.getNow()) });
       },
-      resumeCountdown: () => {
+      resumeSession: () => {
         const run = getActiveRun();
-        if (!run?.timer || !isPaused(run.timer)) return;
-        const now = clock.getNow();
-        set({ run: { ...advanceRun(run, now, random), timer: resumeTimer(run.timer, now) } });
+        if (run) set({ run: resumeRun(run, clock.getNow(), random) });
       },
       checkDeadline: () => {
         const run = getActiveRun();

@@ -1,13 +1,21 @@
 import type { Random } from '@/src/features/random/random';
 import { findItem, getItemId } from '@/src/features/review/topics';
 import { getTimedTopics, pickTimedTopic } from '@/src/features/timed/timedTopics';
-import { applyPenalty, getRemainingMs, startTimer, type Timer } from '@/src/features/timed/timer';
+import {
+  applyPenalty,
+  getRemainingMs,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  type Timer,
+} from '@/src/features/timed/timer';
 import type { Learner } from '@/src/types/learner';
 import type { Attempt, Question, SessionRequest } from '@/src/types/quiz';
 import type { Topic } from '@/src/types/review';
 
 import { canRetry, queueRetry } from './retries';
 import { createAdaptiveQuestion, createSessionQuestions } from './sessionQuestions';
+import { startStopwatch, stopStopwatch, type Stopwatch } from './stopwatch';
 
 export interface Feedback extends Attempt {
   willRetry: boolean;
@@ -27,6 +35,7 @@ export interface QuizRun {
   questionShownAt: number;
   /** One entry per answer, oldest first. */
   feedbackLog: Feedback[];
+  stopwatch: Stopwatch;
   /** Timed mode only. */
   timer: Timer | null;
   /** The topics from which a timed session draws; empty in other modes. */
@@ -48,6 +57,7 @@ export function startRun(
     questionIndex: 0,
     questionShownAt: now.getTime(),
     feedbackLog: [],
+    stopwatch: startStopwatch(0, now),
     timer: isTimed ? startTimer(now) : null,
     topicPool: isTimed ? getTimedTopics(request.scope, learner) : [],
   };
@@ -99,6 +109,23 @@ export function advanceRun(run: QuizRun, now: Date, random: Random): QuizRun {
     questionIndex: run.questionIndex + 1,
     questionShownAt: now.getTime(),
   };
+}
+
+export function pauseRun(run: QuizRun, now: Date): QuizRun {
+  return {
+    ...run,
+    stopwatch: stopStopwatch(run.stopwatch, now),
+    timer: run.timer && pauseTimer(run.timer, now),
+  };
+}
+
+/** A timed run resumes with a new question, because the learner could look up the hidden one. */
+export function resumeRun(run: QuizRun, now: Date, random: Random): QuizRun {
+  if (run.stopwatch.startedAt !== null) return run;
+  const resumed = { ...run, stopwatch: startStopwatch(run.stopwatch.accumulatedMs, now) };
+  return run.timer
+    ? { ...advanceRun(resumed, now, random), timer: resumeTimer(run.timer, now) }
+    : resumed;
 }
 
 export function isRunFinished(run: QuizRun, now: Date): boolean {

@@ -7,6 +7,7 @@ import { createDailyQuestions } from '@/src/features/daily/dailyQuiz';
 import { getDailyResult } from '@/src/features/daily/dailyResults';
 
 import type { QuizRun } from './quizRun';
+import { getElapsedMs } from './stopwatch';
 
 interface Outcome extends Score {
   /** Each missed topic once. */
@@ -38,7 +39,7 @@ export function createSummary(
     ...outcome,
     request: run.request,
     session,
-    durationMs: Math.max(now.getTime() - Date.parse(session.startedAt), 0),
+    durationMs: getElapsedMs(run.stopwatch, now),
     newAchievementIds: finalProgress.achievements
       .slice(initialProgress.achievements.length)
       .map((achievement) => achievement.id),

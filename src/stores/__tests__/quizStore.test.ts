@@ -31,6 +31,17 @@ describe('answering', () => {
     expect(app.getProgress().activeSession.answers[0].ms).toBe(4000);
   });
 
+  it('leaves a pause out of the time taken', async () => {
+    app.getQuiz().startSession(COACHING);
+    app.clock.advance({ seconds: 20 });
+    app.getQuiz().pauseSession();
+    app.clock.advance({ hours: 3 });
+    app.getQuiz().resumeSession();
+    app.clock.advance({ seconds: 30 });
+    await app.answerQuestions(repeatResult(true, 10));
+    expect(app.getQuiz().summary.durationMs).toBe(50_000);
+  });
+
   it('does not continue the streak when the session is left', async () => {
     await app.playSession(COACHING, [true]);
     app.getQuiz().leaveSession();

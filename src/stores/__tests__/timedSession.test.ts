@@ -40,16 +40,16 @@ describe('a timed session', () => {
 
   it('loses no time while paused', () => {
     passSeconds(10);
-    app.getQuiz().pauseCountdown();
+    app.getQuiz().pauseSession();
     passSeconds(600);
-    app.getQuiz().resumeCountdown();
+    app.getQuiz().resumeSession();
     expect(getRemainingMs(app.getQuiz().run.timer, app.clock.getNow())).toBe(50_000);
   });
 
   it('resumes with a new question', () => {
     const { countryId } = app.getQuestion();
-    app.getQuiz().pauseCountdown();
-    app.getQuiz().resumeCountdown();
+    app.getQuiz().pauseSession();
+    app.getQuiz().resumeSession();
     expect(app.getQuestion().countryId).not.toBe(countryId);
   });
 

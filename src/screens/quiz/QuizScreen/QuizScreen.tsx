@@ -15,7 +15,7 @@ import { QuizFooter } from './QuizFooter';
 import { QuizHeader } from './QuizHeader';
 import { useAnswerHaptics } from './useAnswerHaptics';
 import { useScrollReset } from './useScrollReset';
-import { useTimedSession } from './useTimedSession';
+import { useSessionTiming } from './useSessionTiming';
 
 export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactElemen
 
   usePreventRemove(!summary, ({ data }) => setLeaveAction(data.action));
   useAnswerHaptics(feedback);
-  useTimedSession({
+  useSessionTiming({
     run,
     isCovered: !isFocused || leaveAction !== null,
     isFinished: summary !== null,

@@ -7,7 +7,7 @@ import { useStores } from '@/src/hooks/useStores';
 /** Long enough to show the result on the choices, and to absorb the second half of a double tap. */
 const ADVANCE_DELAY_MS = 350;
 
-interface TimedSessionOptions {
+interface SessionTimingOptions {
   run: QuizRun;
   /** Whether another screen or a dialog is over the quiz. */
   isCovered: boolean;
@@ -15,13 +15,13 @@ interface TimedSessionOptions {
   onContinue: () => void;
 }
 
-/** Pauses a timed run while it is out of view, and continues it without a button. */
-export function useTimedSession({
+/** Pauses a run while it is out of view, and continues a timed one without a button. */
+export function useSessionTiming({
   run,
   isCovered,
   isFinished,
   onContinue,
-}: TimedSessionOptions): void {
+}: SessionTimingOptions): void {
   const { quiz } = useStores();
   const [isInBackground, setIsInBackground] = useState(false);
   const shouldPause = isCovered || isInBackground;
@@ -36,8 +36,8 @@ export function useTimedSession({
   }, []);
 
   useEffect(() => {
-    if (shouldPause) quiz.getState().pauseCountdown();
-    else quiz.getState().resumeCountdown();
+    if (shouldPause) quiz.getState().pauseSession();
+    else quiz.getState().resumeSession();
   }, [quiz, shouldPause]);
 
   useEffect(() => {
