@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfDay } from 'date-fns/endOfDay';
+import { min } from 'date-fns/min';
 
 import type { ReviewItem, Skill } from '@/src/types/review';
 
@@ -47,7 +49,9 @@ export function applyAnswer(item: ReviewItem, correct: boolean, now: Date): Revi
 /** An item with an interval of a day or more is due for the whole local date of `dueAt`. */
 export function isDue(item: ReviewItem, now: Date): boolean {
   const cutoff = item.intervalDays === 0 ? now : endOfDay(now);
-  return Date.parse(item.dueAt) <= cutoff.getTime();
+  const remainingMs = Date.parse(item.dueAt) - cutoff.getTime();
+  // A wait beyond the interval means that the device's clock was ahead when the item was answered.
+  return remainingMs <= 0 || remainingMs > (item.intervalDays + 1) * millisecondsInDay;
 }
 
 /** Makes the item due now and first in the coaching order, without changing its interval. */
@@ -69,7 +73,8 @@ function scheduleSuccess(item: ReviewItem, now: Date): ReviewItem {
   // The interval grows only once it has elapsed; otherwise three answers in a minute master an item.
   const elapsedDays = differenceInCalendarDays(now, item.intervalStartedAt);
   if (item.intervalDays > 0 && elapsedDays < item.intervalDays) {
-    return { ...startInterval(item, item.intervalDays, new Date(item.intervalStartedAt)), reps };
+    const startedAt = min([new Date(item.intervalStartedAt), now]);
+    return { ...startInterval(item, item.intervalDays, startedAt), reps };
   }
   return {
     ...startInterval(item, getNextIntervalDays(item), now),

@@ -102,3 +102,15 @@ describe('isDue', () => {
     expect(isDue(item, now)).toBe(expected);
   });
 });
+
+describe('an item answered while the clock was a year ahead', () => {
+  const item = applyAnswer(newItem, true, addDays(NOW, 365));
+
+  it('is due once the clock is corrected', () => {
+    expect(isDue(item, NOW)).toBe(true);
+  });
+
+  it('restarts its interval at the next correct answer', () => {
+    expect(applyAnswer(item, true, NOW).dueAt).toBe(addDays(NOW, 1).toISOString());
+  });
+});
