@@ -149,4 +149,18 @@ describe('readBackup', () => {
   ])('rejects an invalid %s and names it', async (fieldPath, overrides) => {
     await expect(readSampleWith(overrides)).rejects.toMatchObject({ reason: 'invalid', fieldPath });
   });
+
+  const [dailyResult] = sample.progress.dailyResults;
+  const [mixUp] = sample.progress.mixUps;
+
+  test.each([
+    ['totals.flag', { totals: { flag: { score: 11, total: 10 } } }],
+    ['dailyResults.0.total', { dailyResults: [{ ...dailyResult, total: 12 }] }],
+    ['dailyResults.0', { dailyResults: [{ ...dailyResult, score: 11 }] }],
+    ['mixUps.0', { mixUps: [{ ...mixUp, chosenId: mixUp.countryId }] }],
+  ])('rejects an impossible value in progress.%s', async (fieldPath, overrides) => {
+    await expect(
+      readSampleWith({ progress: { ...sample.progress, ...overrides } }),
+    ).rejects.toMatchObject({ reason: 'invalid', fieldPath: `progress.${fieldPath}` });
+  });
 });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { DAILY_QUESTION_COUNT } from '@/src/features/daily/dailyQuiz';
 import { MAX_DAILY_RESULT_COUNT } from '@/src/features/daily/dailyResults';
 import { MAX_MIX_UP_COUNT } from '@/src/features/quiz/mixUps';
 import {
@@ -45,20 +46,33 @@ const reviewItemsSchema = v.pipe(
   ),
 );
 
-const mixUpSchema = v.object({
-  ...topicEntries,
-  chosenId: countryIdSchema,
-  count: countSchema,
-  correctStreak: countSchema,
-});
+const mixUpSchema = v.pipe(
+  v.object({
+    ...topicEntries,
+    chosenId: countryIdSchema,
+    count: countSchema,
+    correctStreak: countSchema,
+  }),
+  v.check(({ countryId, chosenId }) => chosenId !== countryId, 'Expected two different countries'),
+);
 
-const scoreEntries = { score: countSchema, total: countSchema };
+const scoreSchema = v.pipe(
+  v.object({ score: countSchema, total: countSchema }),
+  v.check(({ score, total }) => score <= total, 'Expected a score of at most total'),
+);
 
-const dailyResultSchema = v.object({
-  date: localDateSchema,
-  ...scoreEntries,
-  results: v.array(v.boolean()),
-});
+const dailyResultSchema = v.pipe(
+  v.object({
+    date: localDateSchema,
+    score: countSchema,
+    total: v.literal(DAILY_QUESTION_COUNT),
+    results: v.pipe(v.array(v.boolean()), v.maxLength(DAILY_QUESTION_COUNT)),
+  }),
+  v.check(
+    ({ score, results }) => score === results.filter(Boolean).length,
+    'Expected score to count the correct results',
+  ),
+);
 
 export const progressSchema: v.GenericSchema<unknown, Progress> = v.object({
   items: reviewItemsSchema,
@@ -70,7 +84,7 @@ export const progressSchema: v.GenericSchema<unknown, Progress> = v.object({
     lastActiveDate: v.nullable(localDateSchema),
   }),
   achievements: v.array(v.object({ id: v.picklist(ACHIEVEMENT_IDS), unlockedAt: dateTimeSchema })),
-  totals: v.record(v.picklist(SESSION_MODES), v.object(scoreEntries)),
+  totals: v.record(v.picklist(SESSION_MODES), scoreSchema),
   activity: v.record(localDateSchema, countSchema),
   dailyResults: v.pipe(v.array(dailyResultSchema), v.maxLength(MAX_DAILY_RESULT_COUNT)),
   timedBests: v.record(v.string(), countSchema),
