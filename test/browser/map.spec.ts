@@ -62,6 +62,8 @@ test.beforeEach(async ({ page }) => {
   await page.getByRole('radio', { name: 'South America' }).tap();
   await tapButton('Start 10 questions');
   await page.getByTestId('map-land').waitFor();
+  // Waits until the new screen accepts touches.
+  await page.getByRole('button', { name: 'Zoom in' }).tap({ trial: true });
 });
 
 test('a tap on the target after a pan and a pinch is correct', async ({ page }) => {
