@@ -1,5 +1,5 @@
 import { useIsFocused, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/src/components/dialog/ConfirmDialog';
@@ -44,6 +44,16 @@ export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactElemen
   }
 
   usePreventRemove(!summary, ({ data }) => setLeaveAction(data.action));
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        // Going back after the last answer would skip Results.
+        if (!summary || event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        continueQuiz();
+      }),
+    [navigation, summary, continueQuiz],
+  );
   useAnswerHaptics(feedback);
   useSessionTiming({
     run,
@@ -57,7 +67,7 @@ export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactElemen
       wide
       scroll={!showsMap}
       scrollRef={scrollRef}
-      header={<QuizHeader run={run} onClose={summary ? continueQuiz : navigation.goBack} />}
+      header={<QuizHeader run={run} onClose={navigation.goBack} />}
       footer={
         <QuizFooter
           run={run}
