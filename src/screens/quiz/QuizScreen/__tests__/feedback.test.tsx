@@ -43,6 +43,15 @@ it('an announced answer that ends with a period gets no second one', async () =>
   );
 });
 
+it('a skipped map question says where the country is', async () => {
+  await renderApp({ plan: { goal: 'trip', targetCountryIds: ['CUB'] }, isPro: true });
+  await pressButton(/Map/);
+  await pressByRole('radio', /My plan/);
+  await pressButton('Start 1 question');
+  await pressButton("I don't know");
+  expect(screen.getByText(/^It's in the Caribbean\./)).toBeOnTheScreen();
+});
+
 it('a missed new item in coaching gets a teaching card', async () => {
   await renderApp();
   await pressButton('Start');

@@ -23,17 +23,20 @@ export function useFeedbackText(feedback: Feedback): FeedbackText {
   const facts = getFacts(countryId);
   const fact = t(`quiz.feedback.fact.${skill}`, facts);
   const note = CAPITAL_SKILLS.includes(skill) ? getCountry(countryId).capitalNote : null;
+  const isSkippedMap = format === 'mapTap' && !chosenId;
 
   function getTitle(): string {
     if (correctSpelling) return t('quiz.feedback.misspelled', { answer: correctSpelling });
     if (correct) return t('quiz.feedback.correct');
     if (format === 'mapTap' && chosenId) return t('quiz.feedback.wrongTap', getFacts(chosenId));
+    if (isSkippedMap) return t('quiz.feedback.skippedMap.title', facts);
     return t('quiz.feedback.wrong', {
       answer: skill === 'countryToCapital' ? facts.capital : facts.name,
     });
   }
 
   function listSentences(): (string | null)[] {
+    if (isSkippedMap) return [t('quiz.feedback.skippedMap.detail', facts)];
     if (correct || !chosenId) return [fact, note];
     // The note follows the title; after the chosen country's fact it would read as being about that one.
     return [
