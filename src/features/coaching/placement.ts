@@ -1,4 +1,5 @@
-import { applyAnswer, createReviewItem, startInterval } from '@/src/features/review/scheduler';
+import { getOrCreateItem } from '@/src/features/review/reviewQueue';
+import { applyAnswer, requestReview, startInterval } from '@/src/features/review/scheduler';
 import {
   findItem,
   getItemId,
@@ -45,7 +46,9 @@ export function getPlacedAnswers(answers: Answer[]): Answer[] {
 export function applyPlacement(progress: Progress, answers: Answer[], now: Date): Progress {
   const placed = getPlacedAnswers(answers);
   const unplaced = answers.filter((answer) => !placed.includes(answer));
-  const placedItems = placed.map((answer) => createPlacedItem(answer, now));
+  const placedItems = placed.map((answer) =>
+    createPlacedItem(getOrCreateItem(progress.items, answer, now), now),
+  );
   return {
     ...progress,
     items: upsertItems(progress.items, placedItems),
@@ -53,7 +56,8 @@ export function applyPlacement(progress: Progress, answers: Answer[], now: Date)
   };
 }
 
-function createPlacedItem({ countryId, skill }: Topic, now: Date): ReviewItem {
-  const item = applyAnswer(createReviewItem(countryId, skill, now), true, now);
-  return startInterval(item, PLACED_INTERVAL_DAYS, now);
+function createPlacedItem(item: ReviewItem, now: Date): ReviewItem {
+  const placedItem = startInterval(applyAnswer(item, true, now), PLACED_INTERVAL_DAYS, now);
+  // "Practice this country" can be pressed between the answer and the end of its round.
+  return item.isRequested ? requestReview(placedItem, now) : placedItem;
 }

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { isMastered } from '@/src/features/review/mastery';
-import { applyAnswer } from '@/src/features/review/scheduler';
+import { applyAnswer, createReviewItem, requestReview } from '@/src/features/review/scheduler';
 import { createItem, createLearner, createProgress, NOW } from '@/test/helpers/builders';
 
 import { applyPlacement, selectPlacementTopics } from '../placement';
@@ -29,6 +29,12 @@ describe('applyPlacement', () => {
     ['several skips', [createAnswer('PER', ''), createAnswer('JPN', '')]],
   ])('places only the known answer in a round with %s', (_, answers) => {
     expect(Object.keys(placeAnswers(knownAnswer, ...answers))).toEqual(['FRA:flag']);
+  });
+
+  it('keeps a practice request that was made during the round', () => {
+    const items = [requestReview(createReviewItem('FRA', 'flag', NOW), NOW)];
+    const progress = applyPlacement(createProgress({ items }), [knownAnswer], NOW);
+    expect(progress.items['FRA:flag'].isRequested).toBe(true);
   });
 
   it('places nothing in a round with two wrong choices', () => {
