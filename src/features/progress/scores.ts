@@ -19,6 +19,8 @@ export function getRatio({ score, total }: Score): number {
   return total === 0 ? 0 : score / total;
 }
 
+/** Only a perfect score is 100%. */
 export function formatPercent(score: Score): string {
-  return `${Math.round(getRatio(score) * 100)}%`;
+  const maxPercent = score.score < score.total ? 99 : 100;
+  return `${Math.min(Math.round(getRatio(score) * 100), maxPercent)}%`;
 }
