@@ -14,7 +14,14 @@ const errorBodySchema = v.object({ code: v.picklist(SERVER_ERROR_CODES) });
 const entitlementBodySchema = v.object({
   isPro: v.boolean(),
   productId: v.nullable(v.string()),
-  expiresAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  // The entitlement record accepts only the form that `toISOString` returns.
+  expiresAt: v.nullable(
+    v.pipe(
+      v.string(),
+      v.isoTimestamp(),
+      v.transform((timestamp) => new Date(timestamp).toISOString()),
+    ),
+  ),
 });
 
 type ApiRequest = {

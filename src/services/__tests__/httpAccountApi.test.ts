@@ -127,6 +127,15 @@ describe('failures', () => {
     await expect(api.requestCode(EMAIL)).rejects.toMatchObject({ retryAfterSeconds: 42 });
   });
 
+  test('an expiresAt with an offset is converted to UTC', async () => {
+    const { api } = await startJsonServer(200, {
+      ...ENTITLEMENT,
+      expiresAt: '2028-01-08T13:00:00+01:00',
+    });
+
+    expect(await api.getEntitlement(SESSION.token)).toMatchObject(ENTITLEMENT);
+  });
+
   test('an invalid expiresAt rejects as unavailable', async () => {
     const { api } = await startJsonServer(200, { ...ENTITLEMENT, expiresAt: 'next year' });
 
