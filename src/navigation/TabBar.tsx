@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppPressable } from '@/src/components/button/AppPressable';
 import { Icon } from '@/src/components/icon/Icon';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { defineStyles } from '@/src/theme/defineStyles';
 
 import type { TabParamList } from './routes';
@@ -23,6 +24,7 @@ const MAX_LABEL_SCALE = 1.4;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort, isTwoColumn } = useScreenLayout();
 
   function openTab(route: Route<string>): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -42,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => openTab(route)}
-            style={styles.tab}
+            style={[styles.tab, isShort && isTwoColumn && styles.inlineTab]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon
@@ -74,6 +76,7 @@ const useStyles = defineStyles(({ colors, spacing }) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, maxWidth: 130, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  inlineTab: { maxWidth: 160, flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   pill: {
     width: 58,
     height: 32,

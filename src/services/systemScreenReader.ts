@@ -8,4 +8,5 @@ export const systemScreenReader: ScreenReader = {
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
     return () => subscription.remove();
   },
+  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

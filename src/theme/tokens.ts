@@ -9,6 +9,7 @@ export const size = {
   control: 52,
   border: 2,
   oneColumnWidth: 500,
+  wideColumnWidth: 720,
   twoColumnWidth: 1100,
 };
 

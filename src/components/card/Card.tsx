@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { AppPressable } from '@/src/components/button/AppPressable';
@@ -9,6 +9,7 @@ interface CardProps extends ViewProps {
   tone?: 'surface' | 'accent';
   /** Makes the whole card one button. */
   onPress?: () => void;
+  ref?: Ref<View>;
 }
 
 export function Card({ tone = 'surface', onPress, style, ...viewProps }: CardProps): ReactElement {

@@ -9,17 +9,18 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
   },
-  wideColumn: { maxWidth: size.twoColumnWidth + 2 * spacing.xl },
+  wideColumn: { maxWidth: size.wideColumnWidth + 2 * spacing.xl },
+  twoColumns: { maxWidth: size.twoColumnWidth + 2 * spacing.xl },
   fullWidthColumn: { maxWidth: '100%' },
   header: { paddingVertical: spacing.sm },
   content: { flexGrow: 1, paddingBottom: spacing.md },
   fixedContent: { flexShrink: 1, flexBasis: 0 },
-  // With large text the footer scrolls instead of covering the content.
-  bottom: { maxHeight: '50%' },
   sheet: {
+    maxHeight: '50%',
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  footer: { paddingVertical: spacing.md },
+  footer: { flexShrink: 1, paddingVertical: spacing.md },
+  shortFooter: { gap: spacing.sm, paddingVertical: spacing.sm },
 }));

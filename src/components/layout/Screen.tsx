@@ -13,12 +13,12 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  /** `sheet` draws the footer on a surface with rounded top corners. */
+  /** A `sheet` is a surface of at most half the height; long content in it needs a `ScrollView`. */
   footerVariant?: 'plain' | 'sheet';
   /** Turn off when a child scrolls or handles gestures itself, such as a list or a map. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Uses the two-column width where the window has room for it. */
+  /** On a tablet, uses one wide column or two columns. */
   wide?: boolean;
   /** Uses the whole window width, such as for a map. */
   fullWidth?: boolean;
@@ -35,7 +35,7 @@ export function Screen({
   fullWidth = false,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { isTwoColumn } = useScreenLayout();
+  const { isShort, isTwoColumn } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
@@ -47,11 +47,17 @@ export function Screen({
   };
   const columnStyle = [
     styles.column,
-    wide && isTwoColumn && styles.wideColumn,
+    wide && (isTwoColumn ? styles.twoColumns : styles.wideColumn),
     fullWidth && styles.fullWidthColumn,
   ];
   const contentStyle = [columnStyle, styles.content];
   const hasFooter = Boolean(footer);
+  const hasSheet = hasFooter && footerVariant === 'sheet';
+  const footerStyle = [
+    hasSheet ? columnStyle : styles.column,
+    styles.footer,
+    isShort && styles.shortFooter,
+  ];
 
   return (
     <KeyboardAvoidingView
@@ -59,7 +65,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, insetStyle]}
     >
-      <View style={[columnStyle, styles.header]}>{header}</View>
+      <View style={[columnStyle, !isShort && styles.header]}>{header}</View>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -71,22 +77,8 @@ export function Screen({
       ) : (
         <View style={[contentStyle, styles.fixedContent]}>{children}</View>
       )}
-      <View
-        style={[
-          styles.bottom,
-          hasFooter && footerVariant === 'sheet' && styles.sheet,
-          { paddingBottom: bottomInset },
-        ]}
-      >
-        {hasFooter && (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[columnStyle, styles.footer]}
-          >
-            {footer}
-          </ScrollView>
-        )}
+      <View style={[hasSheet && styles.sheet, { paddingBottom: bottomInset }]}>
+        {hasFooter && <View style={footerStyle}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

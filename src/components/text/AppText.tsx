@@ -18,7 +18,11 @@ const DEFAULT_COLORS: Record<TextVariant, TextColorToken> = {
 };
 
 // As in the platforms' own type scales, text that is already large grows less.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.6 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.2,
+  heading: 1.4,
+  cardTitle: 1.8,
+};
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {

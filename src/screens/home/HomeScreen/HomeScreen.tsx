@@ -5,8 +5,11 @@ import { StreakBadge } from '@/src/components/badge/StreakBadge';
 import { TabHeader } from '@/src/components/header/TabHeader';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
+import { MasteryMapCard } from '@/src/components/stats/MasteryMapCard';
 import { getCurrentStreak } from '@/src/features/streak/streak';
 import { useLearner } from '@/src/hooks/useLearner';
+import { useMastery } from '@/src/hooks/useMastery';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 import { CoachingCard } from './CoachingCard';
 import { DailyCard } from './DailyCard';
@@ -16,7 +19,10 @@ import { ModeGrid } from './ModeGrid';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const learner = useLearner();
+  const { isTablet, isTwoColumn } = useScreenLayout();
+  const showsMap = isTablet && isTwoColumn;
   const streakCount = getCurrentStreak(learner.progress.streak, learner.now);
+  const dailyCard = <DailyCard learner={learner} />;
 
   return (
     <Screen
@@ -27,11 +33,12 @@ export function HomeScreen(): ReactElement {
         left={
           <>
             <CoachingCard learner={learner} />
-            <DailyCard learner={learner} />
+            {showsMap ? <HomeMasteryMap /> : dailyCard}
           </>
         }
         right={
           <>
+            {showsMap && dailyCard}
             <ModeGrid />
             <ExtrasCard learner={learner} />
           </>
@@ -39,4 +46,9 @@ export function HomeScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+function HomeMasteryMap(): ReactElement {
+  const { levels, fills } = useMastery();
+  return <MasteryMapCard levels={levels} fills={fills} />;
 }

@@ -1,6 +1,6 @@
 import { defineStyles } from '@/src/theme/defineStyles';
 
-export const useStyles = defineStyles(({ colors, radius, spacing }) => ({
+export const useStyles = defineStyles(({ spacing }) => ({
   fill: { flex: 1 },
   caption: {
     flexDirection: 'row',
@@ -9,25 +9,10 @@ export const useStyles = defineStyles(({ colors, radius, spacing }) => ({
     gap: spacing.xs,
   },
 
-  sidePanelArea: {
-    position: 'absolute',
-    top: spacing.sm,
-    bottom: spacing.sm,
-    right: spacing.sm,
-    width: 320,
-    pointerEvents: 'box-none',
-  },
-  sidePanel: {
-    flexGrow: 0,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  sidePanelContent: { gap: spacing.md, padding: spacing.lg },
+  mapRow: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  sidePanel: { width: 320 },
+  details: { gap: spacing.md },
   detailsHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // Aligns the icon, rather than its larger touch target, with the edge of the content.
-  closeButton: { marginEnd: -spacing.md },
 
   listCard: { flex: 1, padding: 0, overflow: 'hidden' },
   listContent: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

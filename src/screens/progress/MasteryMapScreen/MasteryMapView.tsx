@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Card } from '@/src/components/card/Card';
 import { Screen } from '@/src/components/layout/Screen';
 import { WorldMap } from '@/src/components/map/WorldMap';
 import { AreaPicker } from '@/src/components/selection/AreaPicker';
@@ -30,14 +31,14 @@ export function MasteryMapView({
 }: MasteryMapViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTwoColumn, isCompact, isLargeText } = useScreenLayout();
+  const { isTwoColumn, isShort, isLargeText } = useScreenLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedIds = selectedId === null ? [] : [selectedId];
   const details = selectedId !== null && (
     <CountryDetails countryId={selectedId} onClose={() => setSelectedId(null)} />
   );
   const showsSheet = selectedId !== null && !isTwoColumn;
-  const hasSpareHeight = !showsSheet && !(isCompact && isLargeText);
+  const hasSpareHeight = !showsSheet && !(isShort && (isLargeText || selectedId !== null));
 
   function changeArea(nextArea: AreaScope): void {
     setSelectedId(null);
@@ -53,22 +54,18 @@ export function MasteryMapView({
       footerVariant="sheet"
     >
       {hasSpareHeight && <AreaPicker horizontal value={area} onChange={changeArea} />}
-      <View style={styles.fill}>
-        <WorldMap
-          frame={area.type === 'world' ? WORLD_FRAME : area.name}
-          label={t('progress.mastery.mapLabel')}
-          fills={fills}
-          labels={selectedIds.map((countryId) => ({ countryId }))}
-          focusIds={selectedIds}
-          onCountryPress={setSelectedId}
-        />
-        {isTwoColumn && details && (
-          <View style={styles.sidePanelArea}>
-            <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
-              {details}
-            </ScrollView>
-          </View>
-        )}
+      <View style={styles.mapRow}>
+        <View style={styles.fill}>
+          <WorldMap
+            frame={area.type === 'world' ? WORLD_FRAME : area.name}
+            label={t('progress.mastery.mapLabel')}
+            fills={fills}
+            labels={selectedIds.map((countryId) => ({ countryId }))}
+            focusIds={selectedIds}
+            onCountryPress={setSelectedId}
+          />
+        </View>
+        {isTwoColumn && details && <Card style={styles.sidePanel}>{details}</Card>}
       </View>
       {!showsSheet && (
         <View style={styles.caption}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { Columns } from '@/src/components/layout/Columns';
@@ -7,6 +8,7 @@ import { MapQuestion } from '@/src/components/map/MapQuestion';
 import { getCurrentFeedback, getCurrentQuestion, type QuizRun } from '@/src/features/quiz/quizRun';
 import { getCountry } from '@/src/data/countries';
 import { isPaused } from '@/src/features/timed/timer';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { LearnerResponse, Question, SessionRequest } from '@/src/types/quiz';
 
 import { ChoiceList } from './answer/ChoiceList';
@@ -14,6 +16,7 @@ import { SkipButton } from './answer/SkipButton';
 import { TypedResult } from './answer/TypedResult';
 import { MapPrompt } from './prompt/MapPrompt';
 import { PromptCard } from './prompt/PromptCard';
+import { useStyles } from './QuizScreen-styles';
 
 interface QuizBodyProps {
   run: QuizRun;
@@ -23,6 +26,8 @@ interface QuizBodyProps {
 
 export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { isShort, isTwoColumn } = useScreenLayout();
   const question = getCurrentQuestion(run);
   const feedback = getCurrentFeedback(run);
   const needsTeaching = feedback?.needsTeaching ?? false;
@@ -33,33 +38,36 @@ export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElem
   }
 
   if (showsMap) {
+    const isSideBySide = isShort && isTwoColumn;
     return (
-      <>
-        <MapPrompt countryId={question.countryId} needsTeaching={needsTeaching} />
+      <View style={[styles.mapBody, isSideBySide && styles.mapRow]}>
+        <View style={isSideBySide && styles.sidePrompt}>
+          <MapPrompt countryId={question.countryId} needsTeaching={needsTeaching} />
+        </View>
         <MapQuestion
           targetId={question.countryId}
           frame={getOpeningFrame(run.request, question)}
           chosenId={feedback?.chosenId}
           onAnswer={chooseCountry}
         />
-      </>
+      </View>
     );
   }
 
-  const canSkip = question.format !== 'choice' || run.request.mode === 'placement';
+  const prompt = <PromptCard question={question} needsTeaching={needsTeaching} />;
+  if (question.format === 'typed') {
+    return (
+      <View style={styles.typedBody}>
+        <View>{prompt}</View>
+        {feedback ? <TypedResult feedback={feedback} /> : <SkipButton onRespond={onRespond} />}
+      </View>
+    );
+  }
+
   return (
     <Columns
-      left={<PromptCard question={question} needsTeaching={needsTeaching} />}
-      right={
-        <>
-          {question.format === 'typed' ? (
-            <TypedResult feedback={feedback} />
-          ) : (
-            <ChoiceList question={question} feedback={feedback} onChoose={chooseCountry} />
-          )}
-          {canSkip && !feedback && <SkipButton onRespond={onRespond} />}
-        </>
-      }
+      left={prompt}
+      right={<ChoiceList question={question} feedback={feedback} onChoose={chooseCountry} />}
     />
   );
 }

@@ -13,19 +13,13 @@ import { useStyles } from './QuizScreen-styles';
 
 interface QuizFooterProps {
   run: QuizRun;
-  showsMap: boolean;
   onRespond: (response: LearnerResponse) => void;
   onContinue: () => void;
 }
 
-export function QuizFooter({
-  run,
-  showsMap,
-  onRespond,
-  onContinue,
-}: QuizFooterProps): ReactElement {
+export function QuizFooter({ run, onRespond, onContinue }: QuizFooterProps): ReactElement {
   const styles = useStyles();
-  const { isTwoColumn } = useScreenLayout();
+  const { isCompact, isTwoColumn } = useScreenLayout();
   const question = getCurrentQuestion(run);
   const feedback = getCurrentFeedback(run);
 
@@ -39,9 +33,10 @@ export function QuizFooter({
       />
     );
   }
-  if (showsMap) {
+  if (question.format === 'mapTap' || run.request.mode === 'placement') {
+    const oneColumnStyle = isCompact ? styles.compactSkipFooter : styles.skipFooter;
     return (
-      <View style={isTwoColumn ? styles.twoColumnMapFooter : styles.mapFooter}>
+      <View style={isTwoColumn ? styles.twoColumnSkipFooter : oneColumnStyle}>
         <SkipButton onRespond={onRespond} />
       </View>
     );

@@ -11,9 +11,15 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.error,
   },
+  mapBody: { flex: 1, gap: spacing.sm },
+  mapRow: { flexDirection: 'row' },
+  sidePrompt: { width: '32%', justifyContent: 'center' },
+  typedBody: { width: '100%', maxWidth: size.oneColumnWidth, alignSelf: 'center', gap: spacing.md },
   // Keeps choices out from under Continue, where a double tap would answer the next question.
   buttonSpacer: { height: size.control },
   // Reserves the height of the feedback, so that the map keeps its size after an answer.
-  mapFooter: { minHeight: FEEDBACK_MIN_HEIGHT },
-  twoColumnMapFooter: { minHeight: size.control, alignItems: 'center' },
+  skipFooter: { minHeight: FEEDBACK_MIN_HEIGHT },
+  // Reserves no height. At the start edge, the button is out from under Continue.
+  compactSkipFooter: { alignItems: 'flex-start', marginStart: -spacing.lg },
+  twoColumnSkipFooter: { minHeight: size.control, alignItems: 'center' },
 }));

@@ -68,14 +68,7 @@ export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactElemen
       scroll={!showsMap}
       scrollRef={scrollRef}
       header={<QuizHeader run={run} onClose={navigation.goBack} />}
-      footer={
-        <QuizFooter
-          run={run}
-          showsMap={showsMap}
-          onRespond={submitResponse}
-          onContinue={continueQuiz}
-        />
-      }
+      footer={<QuizFooter run={run} onRespond={submitResponse} onContinue={continueQuiz} />}
       footerVariant={feedback || run.timer ? 'sheet' : 'plain'}
     >
       <QuizBody key={run.questionIndex} run={run} showsMap={showsMap} onRespond={submitResponse} />

@@ -24,11 +24,8 @@ export function PracticeSetup({ mode }: { mode: PracticeMode }): ReactElement {
     questionCount: 10,
   });
   const [isTyped, setIsTyped] = useState(false);
-  const weakCount = getScopeTopics(
-    { type: 'weakSpots' },
-    getPracticeSkills(mode, options.direction),
-    learner,
-  ).length;
+  const skills = getPracticeSkills(mode, options.direction);
+  const weakCount = getScopeTopics({ type: 'weakSpots' }, skills, learner).length;
   const [scope, setScope] = useScope(weakCount);
   const request = { ...options, scope, isTyped };
 
@@ -36,6 +33,7 @@ export function PracticeSetup({ mode }: { mode: PracticeMode }): ReactElement {
     <SetupLayout
       request={request}
       startLabel={t('setup.start', { count: countPracticeQuestions(request, learner) })}
+      scopeTopics={getScopeTopics(scope, skills, learner)}
       scopeField={
         <ScopeField scope={scope} plan={learner.plan} weakCount={weakCount} onChange={setScope} />
       }

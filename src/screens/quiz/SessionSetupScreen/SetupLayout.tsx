@@ -6,13 +6,17 @@ import { Button } from '@/src/components/button/Button';
 import { ScreenHeader } from '@/src/components/header/ScreenHeader';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
+import { ScopeMap } from '@/src/components/quiz/ScopeMap';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { SessionRequest } from '@/src/types/quiz';
+import type { Topic } from '@/src/types/review';
 
 interface SetupLayoutProps {
   request: SessionRequest;
   startLabel: string;
   scopeField: ReactNode;
+  scopeTopics: Topic[];
   /** The mode's own fields. */
   children: ReactNode;
 }
@@ -21,9 +25,11 @@ export function SetupLayout({
   request,
   startLabel,
   scopeField,
+  scopeTopics,
   children,
 }: SetupLayoutProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useScreenLayout();
   const navigation = useNavigation();
   const openDestination = useOpenDestination();
 
@@ -35,7 +41,15 @@ export function SetupLayout({
         <Button label={startLabel} onPress={() => openDestination({ type: 'session', request })} />
       }
     >
-      <Columns left={children} right={scopeField} />
+      <Columns
+        left={
+          <>
+            {isTablet && <ScopeMap countryIds={scopeTopics.map((topic) => topic.countryId)} />}
+            {children}
+          </>
+        }
+        right={scopeField}
+      />
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ export function TimedSetup(): ReactElement {
     <SetupLayout
       request={{ mode: 'timed', scope }}
       startLabel={t('setup.startTimed')}
+      scopeTopics={getTimedTopics(scope, learner)}
       scopeField={
         <ScopeField scope={scope} plan={learner.plan} weakCount={weakCount} onChange={setScope} />
       }

@@ -23,7 +23,8 @@ interface ChoiceButtonProps {
 export function ChoiceButton({ text, result, onPress }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useScreenLayout();
+  const { isCompact, isTablet } = useScreenLayout();
+  const phoneVariant = isCompact ? 'bodyStrong' : 'cardTitle';
 
   return (
     <AppPressable
@@ -31,10 +32,15 @@ export function ChoiceButton({ text, result, onPress }: ChoiceButtonProps): Reac
       aria-label={result ? t(`quiz.choice.${result}`, { text }) : text}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.choice, isCompact && styles.compactChoice, styles[result ?? 'neutral']]}
+      style={[
+        styles.choice,
+        isCompact && styles.compactChoice,
+        isTablet && styles.tabletChoice,
+        styles[result ?? 'neutral'],
+      ]}
     >
       <AppText
-        variant={isCompact ? 'bodyStrong' : 'cardTitle'}
+        variant={isTablet ? 'heading' : phoneVariant}
         color={result ? 'textOnFill' : 'textHeading'}
         style={styles.fill}
       >

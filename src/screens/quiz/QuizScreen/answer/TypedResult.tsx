@@ -6,8 +6,8 @@ import type { Feedback } from '@/src/features/quiz/quizRun';
 import { ChoiceButton } from './ChoiceButton';
 
 /** Shows the text that the learner typed, marked right or wrong. */
-export function TypedResult({ feedback }: { feedback: Feedback | null }): ReactElement | null {
-  if (feedback?.response.type !== 'text') return null;
+export function TypedResult({ feedback }: { feedback: Feedback }): ReactElement | null {
+  if (feedback.response.type !== 'text') return null;
   return (
     <View>
       <ChoiceButton text={feedback.response.text} result={feedback.correct ? 'correct' : 'wrong'} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AtlasButton } from '@/src/components/atlas/AtlasButton';
 import { Button } from '@/src/components/button/Button';
@@ -10,6 +10,7 @@ import { Mascot } from '@/src/components/mascot/Mascot';
 import { AppText } from '@/src/components/text/AppText';
 import type { Feedback } from '@/src/features/quiz/quizRun';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+import { useScreenReaderFocus } from '@/src/hooks/useScreenReaderFocus';
 
 import { useStyles } from './feedback-styles';
 import { useFeedbackText } from './useFeedbackText';
@@ -22,22 +23,29 @@ interface FeedbackSheetProps {
 export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact, isLargeText, isTwoColumn } = useScreenLayout();
-  const { title, detail } = useFeedbackText(feedback);
+  const { isCompact, isLargeText, isShort, isTwoColumn } = useScreenLayout();
+  const focusRef = useScreenReaderFocus();
+  const { title, detail, label } = useFeedbackText(feedback);
   const { question, chosenId, correct } = feedback;
   const comparedFlagId = question.skill === 'flag' && !correct ? chosenId : null;
   const pictureWidth = isCompact ? 52 : 72;
 
   return (
-    <View style={isTwoColumn ? styles.twoColumnSheet : styles.sheet}>
-      <View style={[styles.row, isTwoColumn && styles.fill]}>
+    <View
+      style={[styles.sheet, isTwoColumn ? styles.twoColumnSheet : !isCompact && styles.tallSheet]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={isTwoColumn && styles.fill}
+        contentContainerStyle={styles.row}
+      >
         {comparedFlagId && (
           <Flag countryId={comparedFlagId} width={pictureWidth} height={pictureWidth} labelled />
         )}
-        {!comparedFlagId && !isLargeText && (
+        {!comparedFlagId && !isShort && (
           <Mascot width={pictureWidth} mood={correct ? 'happy' : 'surprised'} />
         )}
-        <View style={styles.fill}>
+        <View ref={focusRef} accessible aria-label={label} style={styles.fill}>
           <AppText
             variant={isCompact ? 'cardTitle' : 'heading'}
             color={correct ? 'textSuccess' : 'textError'}
@@ -48,9 +56,9 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
             {detail}
           </AppText>
         </View>
-      </View>
-      <View style={[styles.actions, isTwoColumn && styles.fill]}>
-        <AtlasButton countryId={question.countryId} />
+      </ScrollView>
+      <View style={[styles.row, isTwoColumn && styles.sideActions]}>
+        <AtlasButton countryId={question.countryId} iconOnly={isLargeText} />
         <Button
           label={t('quiz.feedback.continue')}
           onPress={onContinue}

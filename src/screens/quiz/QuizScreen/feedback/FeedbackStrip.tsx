@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { AtlasButton } from '@/src/components/atlas/AtlasButton';
 import { AppText } from '@/src/components/text/AppText';
 import type { Feedback } from '@/src/features/quiz/quizRun';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 import { useStyles } from './feedback-styles';
 import { useFeedbackText } from './useFeedbackText';
@@ -37,15 +39,22 @@ export function FeedbackStrip({ feedbackLog }: { feedbackLog: Feedback[] }): Rea
 
 function LastFeedback({ feedback }: { feedback: Feedback }): ReactElement {
   const styles = useStyles();
-  const { title, fact } = useFeedbackText(feedback);
+  const { isShort } = useScreenLayout();
+  const { title, fact, label } = useFeedbackText(feedback);
+  useAnnouncement(label);
 
   return (
     <>
       <View style={styles.fill}>
-        <AppText variant="bodyStrong" color={feedback.correct ? 'textSuccess' : 'textError'}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          color={feedback.correct ? 'textSuccess' : 'textError'}
+        >
           {title}
         </AppText>
-        <AppText variant="caption">{fact}</AppText>
+        {!isShort && <AppText variant="caption">{fact}</AppText>}
       </View>
       <AtlasButton iconOnly countryId={feedback.question.countryId} />
     </>

@@ -4,11 +4,12 @@ import { defineStyles } from '@/src/theme/defineStyles';
 export const FEEDBACK_MIN_HEIGHT = 138;
 
 export const useStyles = defineStyles(({ spacing }) => ({
-  sheet: { minHeight: FEEDBACK_MIN_HEIGHT, justifyContent: 'space-between', gap: spacing.md },
+  sheet: { flexShrink: 1, gap: spacing.sm },
+  tallSheet: { minHeight: FEEDBACK_MIN_HEIGHT, gap: spacing.md },
   twoColumnSheet: { flexDirection: 'row', gap: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', gap: spacing.md },
-  continueButton: { flexGrow: 1 },
+  sideActions: { minWidth: '40%' },
+  continueButton: { flexGrow: 1, paddingHorizontal: spacing.xs },
   fill: { flex: 1 },
   strip: { minHeight: 60 },
 }));

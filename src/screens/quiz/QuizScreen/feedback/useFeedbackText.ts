@@ -4,7 +4,6 @@ import { getCountry } from '@/src/data/countries';
 import { getAreaInSentence, getNameInSentence } from '@/src/features/atlas/names';
 import type { Feedback } from '@/src/features/quiz/quizRun';
 import { CAPITAL_SKILLS } from '@/src/features/review/topics';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useMapText } from '@/src/hooks/useMapText';
 
 interface FeedbackText {
@@ -12,9 +11,10 @@ interface FeedbackText {
   detail: string;
   /** The right answer as a sentence that needs no prompt beside it. */
   fact: string;
+  /** The whole feedback, for screen readers. */
+  label: string;
 }
 
-/** Words the feedback on an answer, and announces it to screen readers. */
 export function useFeedbackText(feedback: Feedback): FeedbackText {
   const { t } = useTranslation();
   const { describeMiss } = useMapText();
@@ -50,13 +50,14 @@ export function useFeedbackText(feedback: Feedback): FeedbackText {
   const detail = [...listSentences(), willRetry && t('quiz.feedback.willRetry')]
     .filter(Boolean)
     .join(' ');
-  useAnnouncement(
-    t(correct ? 'quiz.feedback.correctAnnouncement' : 'quiz.feedback.wrongAnnouncement', {
+  const label = t(
+    correct ? 'quiz.feedback.correctAnnouncement' : 'quiz.feedback.wrongAnnouncement',
+    {
       title: endSentence(title),
       detail,
-    }),
+    },
   );
-  return { title, detail, fact };
+  return { title, detail, fact, label };
 }
 
 function getFacts(countryId: string): { name: string; capital: string; area: string } {

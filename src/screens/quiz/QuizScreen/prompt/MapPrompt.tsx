@@ -8,7 +8,7 @@ import { getCountry } from '@/src/data/countries';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 import { useStyles } from './prompt-styles';
-import { getPromptLayout } from './promptLayout';
+import { PromptSubject } from './PromptSubject';
 
 interface MapPromptProps {
   countryId: string;
@@ -19,7 +19,7 @@ interface MapPromptProps {
 export function MapPrompt({ countryId, needsTeaching }: MapPromptProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { maxTitleLength } = getPromptLayout('mapTap', useScreenLayout());
+  const { isShort } = useScreenLayout();
   const { name, capital } = getCountry(countryId);
   const caption = needsTeaching ? t('quiz.teachingCapital', { capital }) : t('quiz.prompt.mapTap');
 
@@ -27,13 +27,11 @@ export function MapPrompt({ countryId, needsTeaching }: MapPromptProps): ReactEl
     <View testID="prompt" accessible role="heading" aria-label={`${caption} ${name}`}>
       <View style={styles.mapCaption}>
         {needsTeaching && <Flag countryId={countryId} width={40} height={24} />}
-        <AppText color="textMuted" style={styles.shrink}>
+        <AppText variant={isShort ? 'caption' : 'body'} color="textMuted" style={styles.shrink}>
           {caption}
         </AppText>
       </View>
-      <AppText variant={name.length > maxTitleLength ? 'heading' : 'title'} align="center">
-        {name}
-      </AppText>
+      <PromptSubject>{name}</PromptSubject>
     </View>
   );
 }

@@ -8,14 +8,15 @@ import { LocatorMap } from '@/src/components/map/LocatorMap';
 import { AppText } from '@/src/components/text/AppText';
 import { getCountry } from '@/src/data/countries';
 import { getNameInSentence } from '@/src/features/atlas/names';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useMapText } from '@/src/hooks/useMapText';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+import { useScreenReaderFocus } from '@/src/hooks/useScreenReaderFocus';
 import type { Question } from '@/src/types/quiz';
 
 import { useStyles } from './prompt-styles';
-import { getPromptLayout } from './promptLayout';
+import { PromptSubject } from './PromptSubject';
 import { TeachingCard } from './TeachingCard';
+import { usePromptLayout } from './usePromptLayout';
 
 interface PromptCardProps {
   question: Question;
@@ -30,14 +31,17 @@ export const PromptCard = memo(function PromptCard({
   const styles = useStyles();
   const { describePosition } = useMapText();
   const { countryId, skill, format } = question;
-  const layout = getPromptLayout(format, useScreenLayout());
+  const layout = usePromptLayout(format);
+  const { isShort } = useScreenLayout();
+  const focusRef = useScreenReaderFocus();
   const country = getCountry(countryId);
 
   // A map tap reaches this card only with a screen reader, as a choice between positions.
   const kind = format === 'mapTap' ? 'mapPosition' : skill;
   const instruction = t(`quiz.prompt.${kind}`);
   const isPicture = kind === 'flag' || kind === 'map';
-  const flagHeight = isPicture ? layout.flagHeight : layout.smallFlagHeight;
+  const flagHeight = isPicture ? layout.pictureHeight : layout.smallFlagHeight;
+  const showsFlag = kind === 'flag' || (kind === 'countryToCapital' && !isShort);
 
   function getSubject(): string {
     if (kind === 'flag') return country.flagDescription;
@@ -46,35 +50,31 @@ export const PromptCard = memo(function PromptCard({
   }
 
   const subject = getSubject();
-  const label = `${instruction} ${subject}`;
-  useAnnouncement(label);
 
   return (
     <>
       <Card
+        ref={focusRef}
         testID="prompt"
         accessible
         role="heading"
-        aria-label={label}
-        style={[styles.card, { minHeight: layout.minHeight }]}
+        aria-label={`${instruction} ${subject}`}
+        style={[styles.card, isShort && styles.shortCard, { minHeight: layout.minHeight }]}
       >
-        {(kind === 'flag' || kind === 'countryToCapital') && (
+        {showsFlag && (
           <View style={styles.flag}>
             <Flag countryId={countryId} width={flagHeight * 2} height={flagHeight} />
           </View>
         )}
-        {kind === 'map' && <LocatorMap countryIds={[countryId]} />}
-        <AppText color="textMuted" align="center">
+        {kind === 'map' && (
+          <View style={[styles.map, { minHeight: layout.pictureHeight }]}>
+            <LocatorMap countryIds={[countryId]} />
+          </View>
+        )}
+        <AppText variant={isShort ? 'caption' : 'body'} color="textMuted" align="center">
           {instruction}
         </AppText>
-        {!isPicture && (
-          <AppText
-            variant={subject.length > layout.maxTitleLength ? 'heading' : 'title'}
-            align="center"
-          >
-            {subject}
-          </AppText>
-        )}
+        {!isPicture && <PromptSubject>{subject}</PromptSubject>}
       </Card>
       {needsTeaching && <TeachingCard country={country} flagHeight={layout.smallFlagHeight} />}
     </>

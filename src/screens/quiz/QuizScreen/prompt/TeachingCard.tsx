@@ -6,6 +6,7 @@ import { Card } from '@/src/components/card/Card';
 import { Flag } from '@/src/components/flag/Flag';
 import { LocatorMap } from '@/src/components/map/LocatorMap';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Country } from '@/src/types/country';
 
 import { useStyles } from './prompt-styles';
@@ -19,15 +20,17 @@ interface TeachingCardProps {
 export function TeachingCard({ country, flagHeight }: TeachingCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort, isTablet, isTwoColumn } = useScreenLayout();
+  const phoneVariant = isShort ? 'captionStrong' : 'cardTitle';
   // Drawing the map must not delay the feedback on the learner's tap.
   const showsMap = useDeferredValue(true, false);
 
   return (
-    <Card style={styles.teachingCard}>
+    <Card style={[styles.teachingCard, isTablet && isTwoColumn && styles.stackedTeachingCard]}>
       <View accessible style={styles.teachingFacts}>
         <Flag countryId={country.id} width={flagHeight * 1.5} height={flagHeight} labelled />
         <AppText
-          variant="cardTitle"
+          variant={isTablet ? 'heading' : phoneVariant}
           align="center"
           numberOfLines={2}
           adjustsFontSizeToFit
@@ -36,7 +39,7 @@ export function TeachingCard({ country, flagHeight }: TeachingCardProps): ReactE
           {country.name}
         </AppText>
         <AppText
-          variant="caption"
+          variant={isTablet ? 'body' : 'caption'}
           align="center"
           numberOfLines={2}
           adjustsFontSizeToFit

@@ -2,6 +2,8 @@ import { defineStyles } from '@/src/theme/defineStyles';
 
 export const useStyles = defineStyles(({ spacing }) => ({
   card: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
+  shortCard: { padding: spacing.sm },
+  map: { flexGrow: 1 },
   flag: { alignSelf: 'center', marginBottom: spacing.xs },
   fill: { flex: 1 },
   teachingCard: {
@@ -13,7 +15,8 @@ export const useStyles = defineStyles(({ spacing }) => ({
     flexDirection: 'row',
     padding: spacing.md,
   },
-  teachingFacts: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  stackedTeachingCard: { flexDirection: 'column' },
+  teachingFacts: { flex: 1.2, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   mapCaption: {
     minHeight: 24,
     flexDirection: 'row',
