@@ -7,6 +7,7 @@ import { Columns } from '@/src/components/layout/Columns';
 import { CountryOutlineMap } from '@/src/components/map/CountryOutlineMap';
 import { SkillMasteryList } from '@/src/components/stats/SkillMasteryList';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Country } from '@/src/types/country';
 
 import { FactsCard } from './FactsCard';
@@ -31,7 +32,11 @@ export const EntryCards = memo(function EntryCards({
   isBesideList = false,
 }: EntryCardsProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText, isTwoColumn } = useScreenLayout();
   const { width, fontScale } = useWindowDimensions();
+  const hasColumns = isBesideList
+    ? width / fontScale >= CARD_COLUMNS_MIN_WIDTH
+    : isTwoColumn && !isLargeText;
 
   const map = <CountryOutlineMap countryId={country.id} />;
   const facts = <FactsCard country={country} />;
@@ -47,7 +52,7 @@ export const EntryCards = memo(function EntryCards({
     </>
   );
 
-  if (width / fontScale < CARD_COLUMNS_MIN_WIDTH)
+  if (!hasColumns)
     return (
       <>
         {map}

@@ -48,6 +48,6 @@ const useStyles = defineStyles(({ colors, radius, size }) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  filled: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
+  filled: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/src/components/button/IconButton';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { size, spacing } from '@/src/theme/tokens';
+
+/** The header does not scroll away, so it must leave room for the content. */
+const MAX_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   /** Shows a back chevron. */
@@ -27,6 +31,7 @@ export function ScreenHeader({
   right,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useScreenLayout();
 
   return (
     <View style={styles.header}>
@@ -48,11 +53,19 @@ export function ScreenHeader({
       )}
       <View style={styles.middle}>
         {title !== undefined && (
-          <AppText variant="heading" role="heading">
+          <AppText
+            variant={isShort ? 'cardTitle' : 'heading'}
+            role="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
-        {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+        {subtitle !== undefined && (
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        )}
         {children}
       </View>
       {right}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '@/src/components/mascot/Mascot';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { size, spacing } from '@/src/theme/tokens';
 
 interface TabHeaderProps {
@@ -11,9 +12,11 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, right }: TabHeaderProps): ReactElement {
+  const { isLargeText } = useScreenLayout();
+
   return (
     <View style={styles.header}>
-      <Mascot width={54} />
+      {!isLargeText && <Mascot width={54} />}
       <AppText
         variant="heading"
         role="heading"

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+import { spacing } from '@/src/theme/tokens';
 
 import { useStyles } from './Screen-styles';
 
@@ -41,7 +42,7 @@ export function Screen({
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const insetStyle = {
-    paddingTop: insets.top,
+    paddingTop: Math.max(insets.top, spacing.xs),
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

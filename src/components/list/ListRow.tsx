@@ -4,13 +4,14 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/src/components/button/AppPressable';
 import { Icon, type IconName } from '@/src/components/icon/Icon';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { DISABLED_OPACITY, size, spacing } from '@/src/theme/tokens';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Shown before the text, such as a flag. */
+  /** Shown before the text, such as a flag. Large text takes its room. */
   left?: ReactNode;
   /** The current value of a setting. */
   value?: string;
@@ -34,22 +35,25 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useScreenLayout();
   const titleColor = destructive ? 'textError' : 'textHeading';
+  const valueText = value !== undefined && (
+    <AppText color="textMuted" style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
-      {icon && <Icon name={icon} color={titleColor} />}
-      {left}
+      {icon && !isLargeText && <Icon name={icon} color={titleColor} />}
+      {!isLargeText && left}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
         {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <AppText color="textMuted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {right ?? (onPress && <Icon name="chevron-forward" size={18} />)}
     </>
   );
@@ -79,6 +83,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -31,6 +31,7 @@ interface MapLabelProps extends LabelContext, CountryLabel {
 }
 
 const POINTER_SIZE = 10;
+const MAX_WIDTH_SHARE = 0.96;
 const MAX_FONT_SCALE = 1.3;
 
 /** Names countries. The northernmost label is above its country and the rest below theirs. */
@@ -63,6 +64,7 @@ function MapLabel({
   const styles = useStyles();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const label = { anchor: getMainAnchor(countryId), size, isAbove, leftInset };
+  const maxWidth = (viewport.width - leftInset) * MAX_WIDTH_SHARE;
   const visibility = size.width === 0 && styles.unmeasured;
 
   const pointerStyle = useAnimatedStyle(() => {
@@ -84,13 +86,12 @@ function MapLabel({
         onLayout={({ nativeEvent: { layout } }) =>
           setSize({ width: layout.width, height: layout.height })
         }
-        style={[styles.pill, visibility, pillStyle]}
+        style={[styles.pill, { maxWidth }, visibility, pillStyle]}
       >
         {icon && <Icon name={icon} size={15} color="textOnInverse" />}
         <AppText
           variant="captionStrong"
           color="textOnInverse"
-          numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.name}
         >
@@ -116,7 +117,6 @@ const useStyles = defineStyles(({ colors, radius, spacing }) => ({
     position: 'absolute',
     top: 0,
     left: 0,
-    maxWidth: '96%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

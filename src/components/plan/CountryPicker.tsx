@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
+import { IconButton } from '@/src/components/button/IconButton';
 import { Card } from '@/src/components/card/Card';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { Flag } from '@/src/components/flag/Flag';
@@ -14,6 +15,7 @@ import { ListRow } from '@/src/components/list/ListRow';
 import { Chip } from '@/src/components/selection/Chip';
 import { getCountry } from '@/src/data/countries';
 import { searchCountries } from '@/src/features/atlas/search';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { spacing } from '@/src/theme/tokens';
 import type { Country } from '@/src/types/country';
 
@@ -29,6 +31,7 @@ export function CountryPicker({
   onClose,
 }: CountryPickerProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useScreenLayout();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchCountries(query), [query]);
 
@@ -55,18 +58,30 @@ export function CountryPicker({
     );
   }
 
+  const doneLabel = t('plan.countryPicker.done', { count: selectedIds.length });
+  const searchField = (
+    <SearchField label={t('plan.countryPicker.search')} value={query} onChangeText={setQuery} />
+  );
+  // In a short window the header holds both controls, so that the list shows above the keyboard.
+  const header = isShort ? (
+    <ScreenHeader
+      right={<IconButton filled icon="checkmark" label={doneLabel} onPress={onClose} />}
+    >
+      {searchField}
+    </ScreenHeader>
+  ) : (
+    <>
+      <ScreenHeader title={t('plan.countryPicker.title')} onBack={onClose} />
+      {searchField}
+    </>
+  );
+
   return (
     <Screen
       scroll={false}
-      header={<ScreenHeader title={t('plan.countryPicker.title')} onBack={onClose} />}
-      footer={
-        <Button
-          label={t('plan.countryPicker.done', { count: selectedIds.length })}
-          onPress={onClose}
-        />
-      }
+      header={header}
+      footer={!isShort && <Button label={doneLabel} onPress={onClose} />}
     >
-      <SearchField label={t('plan.countryPicker.search')} value={query} onChangeText={setQuery} />
       <Card style={styles.listCard}>
         <FlatList
           data={matches}
@@ -112,6 +127,6 @@ export function CountryPicker({
 const styles = StyleSheet.create({
   chips: { flexGrow: 0, flexShrink: 0 },
   chipRow: { gap: spacing.sm },
-  listCard: { flex: 1, padding: 0, overflow: 'hidden' },
+  listCard: { flex: 1, marginTop: spacing.xs, padding: 0, overflow: 'hidden' },
   listContent: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { AppPressable } from '@/src/components/button/AppPressable';
 import { Icon, type IconName } from '@/src/components/icon/Icon';
 import { IconTile } from '@/src/components/icon/IconTile';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { defineStyles } from '@/src/theme/defineStyles';
 
 interface OptionCardProps {
@@ -29,6 +30,7 @@ export function OptionCard({
   onPress,
 }: OptionCardProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useScreenLayout();
 
   return (
     <AppPressable
@@ -38,7 +40,7 @@ export function OptionCard({
       onPress={() => onPress()}
       style={[styles.card, selected && styles.selected]}
     >
-      {icon && <IconTile icon={icon} tone={disabled ? 'muted' : 'primary'} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={disabled ? 'muted' : 'primary'} />}
       <View style={styles.text}>
         <AppText variant="cardTitle" color={disabled ? 'textMuted' : 'textHeading'}>
           {title}

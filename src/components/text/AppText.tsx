@@ -17,11 +17,12 @@ const DEFAULT_COLORS: Record<TextVariant, TextColorToken> = {
   button: 'textHeading',
 };
 
-// As in the platforms' own type scales, text that is already large grows less.
+// As in the platforms' own type scales, text that is already large or uppercase grows less.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.2,
   heading: 1.4,
   cardTitle: 1.8,
+  button: 1.6,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 

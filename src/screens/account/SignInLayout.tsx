@@ -26,23 +26,31 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useScreenLayout();
-  // On a small phone the title moves to the header, so the field stays above the keyboard.
-  const header = <ScreenHeader title={isCompact ? title : undefined} onBack={navigation.goBack} />;
+  const messageText = (
+    <AppText color="textMuted" align="center" style={styles.message}>
+      {message}
+    </AppText>
+  );
+
+  // The field comes first, so that it and its error stay above the keyboard.
+  if (isCompact) {
+    return (
+      <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
+        {children}
+        {submitButton}
+        {messageText}
+      </Screen>
+    );
+  }
 
   return (
-    <Screen header={header} footer={!isTablet && submitButton}>
+    <Screen header={<ScreenHeader onBack={navigation.goBack} />} footer={!isTablet && submitButton}>
       <View style={styles.introduction}>
-        {!isCompact && (
-          <>
-            <Mascot mood={hasError ? 'surprised' : 'idle'} width={110} />
-            <AppText variant="heading" role="heading" align="center">
-              {title}
-            </AppText>
-          </>
-        )}
-        <AppText color="textMuted" align="center" style={styles.message}>
-          {message}
+        <Mascot mood={hasError ? 'surprised' : 'idle'} width={110} />
+        <AppText variant="heading" role="heading" align="center">
+          {title}
         </AppText>
+        {messageText}
       </View>
       {children}
       {isTablet && submitButton}

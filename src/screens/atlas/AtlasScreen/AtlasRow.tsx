@@ -6,6 +6,7 @@ import { AppPressable } from '@/src/components/button/AppPressable';
 import { Flag } from '@/src/components/flag/Flag';
 import { Icon } from '@/src/components/icon/Icon';
 import { AppText } from '@/src/components/text/AppText';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Country } from '@/src/types/country';
 
 import { useStyles } from './AtlasScreen-styles';
@@ -25,6 +26,7 @@ export const AtlasRow = memo(function AtlasRow({
 }: AtlasRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useScreenLayout();
   const { id, name, capital } = country;
 
   return (
@@ -34,9 +36,11 @@ export const AtlasRow = memo(function AtlasRow({
       onPress={() => onPress(id)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={isLocked && styles.lockedFlag}>
-        <Flag countryId={id} width={52} height={34} />
-      </View>
+      {!isLargeText && (
+        <View style={isLocked && styles.lockedFlag}>
+          <Flag countryId={id} width={52} height={34} />
+        </View>
+      )}
       <View style={styles.rowText}>
         <AppText variant="bodyStrong" color={isLocked ? 'textMuted' : 'textHeading'}>
           {name}

@@ -4,7 +4,7 @@ import { DISABLED_OPACITY } from '@/src/theme/tokens';
 export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   columns: { flexDirection: 'row', gap: spacing.xl },
   body: { flex: 1 },
-  listColumn: { flex: 1, gap: spacing.xs },
+  listColumn: { flex: 1, minWidth: 280, gap: spacing.xs },
   entryColumn: { flex: 1.85, gap: spacing.md },
   entry: { flex: 1 },
   entryContent: { gap: spacing.md },

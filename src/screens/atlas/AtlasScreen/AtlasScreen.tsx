@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { EntryCards } from '@/src/components/atlas/EntryCards';
 import { EntryHeader } from '@/src/components/atlas/EntryHeader';
@@ -19,12 +19,16 @@ import { CountryList } from './CountryList';
 
 /** The first free entry of the list. */
 const DEFAULT_COUNTRY_ID = 'ARG';
+/** The least window width for the list beside an entry, at the default text size. */
+const SPLIT_VIEW_MIN_WIDTH = 720;
 
 export function AtlasScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isTwoColumn } = useScreenLayout();
+  const { isTablet } = useScreenLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const showsEntry = isTablet && width / fontScale >= SPLIT_VIEW_MIN_WIDTH;
   const hasAccess = useHasAccess();
   const openDestination = useOpenDestination();
   const [selectedId, setSelectedId] = useState(DEFAULT_COUNTRY_ID);
@@ -36,10 +40,10 @@ export function AtlasScreen(): ReactElement {
     (countryId: string) => {
       Keyboard.dismiss();
       const destination = { type: 'atlasEntry', countryId } as const;
-      if (isTwoColumn && hasAccess(destination)) setSelectedId(countryId);
+      if (showsEntry && hasAccess(destination)) setSelectedId(countryId);
       else openDestination(destination);
     },
-    [isTwoColumn, hasAccess, openDestination],
+    [showsEntry, hasAccess, openDestination],
   );
 
   const aboutButton = (
@@ -54,7 +58,7 @@ export function AtlasScreen(): ReactElement {
       <View style={styles.listColumn}>
         <TabHeader title={t('atlas.title')} right={aboutButton} />
       </View>
-      {isTwoColumn && (
+      {showsEntry && (
         <View style={styles.entryColumn}>
           <EntryHeader country={country} />
         </View>
@@ -66,9 +70,9 @@ export function AtlasScreen(): ReactElement {
     <Screen wide scroll={false} header={header}>
       <View style={[styles.columns, styles.body]}>
         <View style={styles.listColumn}>
-          <CountryList selectedId={isTwoColumn ? country.id : null} onCountryPress={openEntry} />
+          <CountryList selectedId={showsEntry ? country.id : null} onCountryPress={openEntry} />
         </View>
-        {isTwoColumn && (
+        {showsEntry && (
           <View style={styles.entryColumn}>
             <ScrollView
               key={country.id}

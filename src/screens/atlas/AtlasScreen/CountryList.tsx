@@ -9,6 +9,7 @@ import { AreaPicker } from '@/src/components/selection/AreaPicker';
 import { searchCountries } from '@/src/features/atlas/search';
 import { getAreaCountryIds } from '@/src/features/quiz/areas';
 import { useHasAccess } from '@/src/hooks/useAccess';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Country } from '@/src/types/country';
 import type { AreaScope } from '@/src/types/quiz';
 
@@ -28,6 +29,7 @@ interface CountryListProps {
 export function CountryList({ selectedId, onCountryPress }: CountryListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort } = useScreenLayout();
   const hasAccess = useHasAccess();
   const listRef = useRef<FlatList<Country>>(null);
   const [query, setQuery] = useState('');
@@ -37,6 +39,8 @@ export function CountryList({ selectedId, onCountryPress }: CountryListProps): R
     const areaCountryIds = new Set(getAreaCountryIds(area));
     return matches.filter((country) => areaCountryIds.has(country.id));
   }, [matches, area]);
+  // In a short window an unused filter leaves its room above the keyboard to the matches.
+  const hidesAreaPicker = isShort && query !== '' && area.type === 'world';
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -46,7 +50,7 @@ export function CountryList({ selectedId, onCountryPress }: CountryListProps): R
   return (
     <>
       <SearchField label={t('atlas.list.search')} value={query} onChangeText={setQuery} />
-      <AreaPicker horizontal value={area} onChange={setArea} />
+      {!hidesAreaPicker && <AreaPicker horizontal value={area} onChange={setArea} />}
       <Card style={styles.listCard}>
         <FlatList
           ref={listRef}

@@ -13,12 +13,15 @@ import { AppText } from '@/src/components/text/AppText';
 import { parseClassCode } from '@/src/features/classQuiz/classCode';
 import { useHasAccess } from '@/src/hooks/useAccess';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { RootScreenProps } from '@/src/navigation/routes';
 
 import { useStyles } from './JoinClassQuizScreen-styles';
 
 /** Leaves room for a pasted invitation. */
 const MAX_INPUT_LENGTH = 300;
+/** The largest scale at which a whole code fits on the narrowest phone. */
+const MAX_CODE_FONT_SCALE = 1.3;
 
 export function JoinClassQuizScreen(props: RootScreenProps<'JoinClassQuiz'>): ReactElement {
   // A link that arrives while the screen is open replaces the typed text.
@@ -28,6 +31,7 @@ export function JoinClassQuizScreen(props: RootScreenProps<'JoinClassQuiz'>): Re
 function JoinForm({ navigation, route }: RootScreenProps<'JoinClassQuiz'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort } = useScreenLayout();
   const openDestination = useOpenDestination();
   const hasAccess = useHasAccess();
   const [text, setText] = useState(route.params?.code ?? '');
@@ -47,10 +51,13 @@ function JoinForm({ navigation, route }: RootScreenProps<'JoinClassQuiz'>): Reac
     openDestination({ type: 'session', request: { mode: 'class', quiz } });
   }
 
+  // In a short window a pinned button and the keyboard would cover the field.
+  const startButton = <Button label={t('classQuiz.join.start')} onPress={startQuiz} />;
+
   return (
     <Screen
       header={<ScreenHeader title={t('mode.class')} onBack={navigation.goBack} />}
-      footer={<Button label={t('classQuiz.join.start')} onPress={startQuiz} />}
+      footer={!isShort && startButton}
     >
       <TextField
         label={t('classQuiz.join.code')}
@@ -64,6 +71,7 @@ function JoinForm({ navigation, route }: RootScreenProps<'JoinClassQuiz'>): Reac
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={styles.codeInput}
       />
       {quiz && (
@@ -73,6 +81,7 @@ function JoinForm({ navigation, route }: RootScreenProps<'JoinClassQuiz'>): Reac
           )}
         </ClassQuizCard>
       )}
+      {isShort && startButton}
       <Card>
         <ListRow
           icon="create-outline"

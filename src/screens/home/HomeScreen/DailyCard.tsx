@@ -12,6 +12,7 @@ import { AppText } from '@/src/components/text/AppText';
 import { formatLocalDate } from '@/src/features/calendar/localDate';
 import { getDailyResult, isDailyComplete } from '@/src/features/daily/dailyResults';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Learner } from '@/src/types/learner';
 
 import { useStyles } from './HomeScreen-styles';
@@ -19,6 +20,7 @@ import { useStyles } from './HomeScreen-styles';
 export function DailyCard({ learner }: { learner: Learner }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useScreenLayout();
   const openDestination = useOpenDestination();
   const [openedDate, setOpenedDate] = useState<string | null>(null);
   const result = getDailyResult(learner.progress.dailyResults, formatLocalDate(learner.now));
@@ -40,7 +42,9 @@ export function DailyCard({ learner }: { learner: Learner }): ReactElement {
   return (
     <>
       <Card onPress={openDailyQuiz} style={styles.row}>
-        <IconTile icon={isDailyComplete(result) ? 'checkmark-done' : 'calendar'} tone="accent" />
+        {!isLargeText && (
+          <IconTile icon={isDailyComplete(result) ? 'checkmark-done' : 'calendar'} tone="accent" />
+        )}
         <View style={styles.fill}>
           <AppText variant="cardTitle">{t('mode.daily')}</AppText>
           <AppText variant="caption">{getHint()}</AppText>

@@ -34,12 +34,12 @@ export function OnboardingStep({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isCompact, isTablet, isTwoColumn } = useScreenLayout();
+  const { isCompact, isShort, isTablet, isTwoColumn } = useScreenLayout();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const step = STEP_NAMES.indexOf(name) + 1;
   const total = STEP_NAMES.length;
-  const phoneMascotWidth = isCompact ? 100 : 190;
+  const phoneMascotWidth = isCompact ? 84 : 190;
 
   function revealFields({ nativeEvent }: LayoutChangeEvent): void {
     if (scrollsOnResize) {
@@ -49,7 +49,7 @@ export function OnboardingStep({
 
   return (
     <Screen
-      wide
+      wide={isTwoColumn}
       scrollRef={scrollRef}
       header={
         <ScreenHeader
@@ -73,7 +73,7 @@ export function OnboardingStep({
           <AppText variant={isCompact ? 'heading' : 'title'} role="heading" align="center">
             {t(`plan.onboarding.${name}.title`)}
           </AppText>
-          <AppText color="textMuted" align="center">
+          <AppText variant={isShort ? 'caption' : 'body'} color="textMuted" align="center">
             {t(`plan.onboarding.${name}.subtitle`)}
           </AppText>
         </View>

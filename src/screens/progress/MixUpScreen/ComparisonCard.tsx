@@ -42,7 +42,7 @@ export function ComparisonCard({ countryId, color }: ComparisonCardProps): React
         <AppText variant="label" align="center">
           {t('progress.comparison.capital')}
         </AppText>
-        <AppText variant="bodyStrong" align="center">
+        <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} align="center">
           {capital}
         </AppText>
       </View>

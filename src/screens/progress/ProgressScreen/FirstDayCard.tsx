@@ -14,13 +14,13 @@ import { useStyles } from './ProgressScreen-styles';
 export function FirstDayCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTwoColumn, isLargeText } = useScreenLayout();
+  const { isTablet, isLargeText } = useScreenLayout();
   const openDestination = useOpenDestination();
 
   return (
     <Card style={styles.columnCard}>
       <View style={[styles.row, styles.greeting]}>
-        {!isLargeText && <Mascot mood="happy" width={isTwoColumn ? 150 : 72} />}
+        {!isLargeText && <Mascot mood="happy" width={isTablet ? 150 : 72} />}
         <View style={styles.rowFill}>
           <AppText variant="cardTitle" role="heading">
             {t('progress.firstDay.title')}

@@ -3,19 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/button/Button';
 import { Card } from '@/src/components/card/Card';
-import { Flag } from '@/src/components/flag/Flag';
-import { Icon } from '@/src/components/icon/Icon';
-import { ListRow } from '@/src/components/list/ListRow';
+import { CountryRow } from '@/src/components/list/CountryRow';
 import { AppText } from '@/src/components/text/AppText';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
-import { getCountry } from '@/src/data/countries';
 import { getHardestItems } from '@/src/features/progress/hardestItems';
-import { useHasAccess } from '@/src/hooks/useAccess';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
-import { useScreenLayout } from '@/src/hooks/useScreenLayout';
-import type { Destination } from '@/src/types/destination';
 import type { Learner } from '@/src/types/learner';
-import type { ReviewItem } from '@/src/types/review';
 
 import { useStyles } from './ProgressScreen-styles';
 
@@ -31,8 +24,15 @@ export const HardestItemsCard = memo(function HardestItemsCard({
   return (
     <Card style={styles.columnCard}>
       <SectionLabel>{t('progress.hardest.title')}</SectionLabel>
-      {items.map((item) => (
-        <HardestItemRow key={item.id} item={item} />
+      {items.map(({ id, countryId, skill, lapses }) => (
+        <CountryRow
+          key={id}
+          countryId={countryId}
+          subtitle={t('progress.hardest.detail', {
+            skill: t(`atlas.mastery.skills.${skill}`),
+            count: lapses,
+          })}
+        />
       ))}
       {items.length > 0 ? (
         <Button
@@ -48,29 +48,3 @@ export const HardestItemsCard = memo(function HardestItemsCard({
     </Card>
   );
 });
-
-function HardestItemRow({ item }: { item: ReviewItem }): ReactElement {
-  const { t } = useTranslation();
-  const openDestination = useOpenDestination();
-  const hasAccess = useHasAccess();
-  const { isLargeText } = useScreenLayout();
-  const { countryId, skill, lapses } = item;
-  const destination: Destination = { type: 'atlasEntry', countryId };
-  const isLocked = !hasAccess(destination);
-  const { name } = getCountry(countryId);
-  const detail = t('progress.hardest.detail', {
-    skill: t(`atlas.mastery.skills.${skill}`),
-    count: lapses,
-  });
-
-  return (
-    <ListRow
-      title={name}
-      subtitle={detail}
-      left={!isLargeText && <Flag countryId={countryId} width={45} height={30} />}
-      right={isLocked ? <Icon name="lock-closed" size={18} color="textMuted" /> : undefined}
-      aria-label={isLocked ? t('progress.hardest.lockedRow', { name, detail }) : undefined}
-      onPress={() => openDestination(destination)}
-    />
-  );
-}

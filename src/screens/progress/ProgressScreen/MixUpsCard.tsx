@@ -10,7 +10,6 @@ import { AppText } from '@/src/components/text/AppText';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { getCountry } from '@/src/data/countries';
 import { getMixUpPairs, type MixUpPair } from '@/src/features/progress/mixUpPairs';
-import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Learner } from '@/src/types/learner';
 
 import { useStyles } from './ProgressScreen-styles';
@@ -40,7 +39,6 @@ function MixUpRow({ countryIds, count }: MixUpPair): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isLargeText } = useScreenLayout();
   const [first, second] = countryIds.map((countryId) => getCountry(countryId).name);
 
   return (
@@ -48,13 +46,11 @@ function MixUpRow({ countryIds, count }: MixUpPair): ReactElement {
       title={t('progress.mixUps.pair', { first, second })}
       subtitle={t('progress.mixUps.count', { count })}
       left={
-        !isLargeText && (
-          <View style={styles.flagPair}>
-            {countryIds.map((countryId) => (
-              <Flag key={countryId} countryId={countryId} width={33} height={22} />
-            ))}
-          </View>
-        )
+        <View style={styles.flagPair}>
+          {countryIds.map((countryId) => (
+            <Flag key={countryId} countryId={countryId} width={33} height={22} />
+          ))}
+        </View>
       }
       onPress={() => navigation.navigate('MixUp', { countryIds })}
     />

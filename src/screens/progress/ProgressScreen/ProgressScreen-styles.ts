@@ -9,8 +9,6 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   rowFill: { flex: 1 },
   fullWidth: { width: '100%' },
   greeting: { flexGrow: 1, paddingBottom: spacing.xs },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexDirection: 'row' },
   flagPair: { flexDirection: 'row', gap: spacing.xs },
 
   barRow: {

@@ -42,7 +42,11 @@ export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElem
     return (
       <View style={[styles.mapBody, isSideBySide && styles.mapRow]}>
         <View style={isSideBySide && styles.sidePrompt}>
-          <MapPrompt countryId={question.countryId} needsTeaching={needsTeaching} />
+          <MapPrompt
+            countryId={question.countryId}
+            isAnswered={feedback !== null}
+            needsTeaching={needsTeaching}
+          />
         </View>
         <MapQuestion
           targetId={question.countryId}

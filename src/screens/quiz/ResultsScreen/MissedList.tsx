@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/card/Card';
 import { CountryRow } from '@/src/components/list/CountryRow';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
-import { useHasAccess } from '@/src/hooks/useAccess';
-import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { getCountry } from '@/src/data/countries';
 import type { Question } from '@/src/types/quiz';
 
 export function MissedList({ questions }: { questions: Question[] }): ReactElement {
   const { t } = useTranslation();
-  const openDestination = useOpenDestination();
-  const hasAccess = useHasAccess();
   const countryIds = [...new Set(questions.map((question) => question.countryId))];
 
   return (
@@ -21,8 +18,7 @@ export function MissedList({ questions }: { questions: Question[] }): ReactEleme
         <CountryRow
           key={countryId}
           countryId={countryId}
-          isLocked={!hasAccess({ type: 'atlasEntry', countryId })}
-          onPress={() => openDestination({ type: 'atlasEntry', countryId })}
+          subtitle={getCountry(countryId).capital}
         />
       ))}
     </Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Mascot } from '@/src/components/mascot/Mascot';
-import { StatTile } from '@/src/components/stats/StatTile';
+import { StatTiles } from '@/src/components/stats/StatTiles';
 import { AppText } from '@/src/components/text/AppText';
 import { formatPercent, getRatio } from '@/src/features/progress/scores';
 import type { SessionSummary } from '@/src/features/quiz/summary';
@@ -20,23 +20,29 @@ const GOOD_ACCURACY = 0.7;
 export function ResultsOverview({ summary }: { summary: SessionSummary }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useScreenLayout();
+  const { isCompact, isTablet } = useScreenLayout();
   const { progress, now } = useLearner();
+  const phoneMascotWidth = isCompact ? 104 : 148;
   const rating = getRating(getRatio(summary));
 
   return (
     <>
       <View style={styles.hero}>
-        <Mascot width={isCompact ? 104 : 148} mood={rating === 'fair' ? 'idle' : 'happy'} />
+        <Mascot
+          width={isTablet ? 220 : phoneMascotWidth}
+          mood={rating === 'fair' ? 'idle' : 'happy'}
+        />
         <AppText variant="title" role="heading" align="center">
           {t(`results.title.${rating}`)}
         </AppText>
       </View>
-      <View style={styles.tiles}>
-        <StatTile value={formatPercent(summary)} label={t('results.accuracy')} />
-        <StatTile value={formatDuration(summary.durationMs)} label={t('results.time')} />
-        <StatTile value={getCurrentStreak(progress.streak, now)} label={t('results.streak')} />
-      </View>
+      <StatTiles
+        stats={[
+          { label: t('results.accuracy'), value: formatPercent(summary) },
+          { label: t('results.time'), value: formatDuration(summary.durationMs) },
+          { label: t('results.streak'), value: getCurrentStreak(progress.streak, now) },
+        ]}
+      />
       <ModeResult summary={summary} />
       {summary.newAchievementIds.map((id) => (
         <HighlightCard

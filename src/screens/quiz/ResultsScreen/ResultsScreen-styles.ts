@@ -2,7 +2,8 @@ import { defineStyles } from '@/src/theme/defineStyles';
 
 export const useStyles = defineStyles(({ spacing }) => ({
   hero: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg },
-  tiles: { flexDirection: 'row', gap: spacing.md },
+  content: { gap: spacing.md },
+  centered: { marginVertical: 'auto' },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

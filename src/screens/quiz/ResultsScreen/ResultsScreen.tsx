@@ -8,6 +8,7 @@ import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
 import { getRatio } from '@/src/features/progress/scores';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { RootScreenProps } from '@/src/navigation/routes';
 
 import { MissedList } from './MissedList';
@@ -17,6 +18,7 @@ import { useStyles } from './ResultsScreen-styles';
 export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isTablet, isTwoColumn } = useScreenLayout();
   const openDestination = useOpenDestination();
   const { summary } = route.params;
   const { request, missedQuestions: questions, newAchievementIds } = summary;
@@ -46,12 +48,14 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
 
   return (
     <>
-      <Screen wide={hasMisses} footer={footer}>
-        {hasMisses ? (
-          <Columns left={overview} right={<MissedList questions={questions} />} />
-        ) : (
-          overview
-        )}
+      <Screen wide={hasMisses && isTwoColumn} footer={footer}>
+        <View style={[styles.content, isTablet && styles.centered]}>
+          {hasMisses ? (
+            <Columns left={overview} right={<MissedList questions={questions} />} />
+          ) : (
+            overview
+          )}
+        </View>
       </Screen>
       {(newAchievementIds.length > 0 || getRatio(summary) === 1) && <Confetti />}
     </>

@@ -9,6 +9,7 @@ import { getScopeKey } from '@/src/features/quiz/scope';
 import { getTimedTopics } from '@/src/features/timed/timedTopics';
 import { PENALTY_SECONDS, TIME_LIMIT_SECONDS } from '@/src/features/timed/timer';
 import { useLearner } from '@/src/hooks/useLearner';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 import { ScopeField } from './ScopeField';
 import { useStyles } from './SessionSetupScreen-styles';
@@ -18,6 +19,7 @@ import { useScope } from './useScope';
 export function TimedSetup(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useScreenLayout();
   const learner = useLearner();
   const weakCount = getTimedTopics({ type: 'weakSpots' }, learner).length;
   const [scope, setScope] = useScope(weakCount);
@@ -33,7 +35,7 @@ export function TimedSetup(): ReactElement {
       }
     >
       <Card style={styles.rulesCard}>
-        <IconTile icon="timer" tone="accent" />
+        {!isLargeText && <IconTile icon="timer" tone="accent" />}
         <View style={styles.rulesText}>
           <AppText>
             {t('setup.timedRules', {

@@ -26,11 +26,11 @@ export function SettingsScreen(): ReactElement {
             <ReminderSection />
             <SubscriptionSection />
             <AccountSection />
+            <AppearanceSection />
           </>
         }
         right={
           <>
-            <AppearanceSection />
             <DataSection />
             <DiagnosticsSection />
             <AboutSection />

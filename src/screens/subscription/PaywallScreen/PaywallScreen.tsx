@@ -18,7 +18,7 @@ import { PurchaseForm } from './PurchaseForm';
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTablet } = useScreenLayout();
+  const { isTablet, isTwoColumn } = useScreenLayout();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
   const openDestination = useOpenDestination();
@@ -38,8 +38,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const summary = <ProSummary destination={destination} />;
 
   return (
-    <Screen wide header={<ScreenHeader onClose={navigation.goBack} />}>
-      {isTablet ? (
+    <Screen wide={isTwoColumn} header={<ScreenHeader onClose={navigation.goBack} />}>
+      {isTablet || isTwoColumn ? (
         <Columns left={summary} right={<PurchaseForm />} style={styles.columns} />
       ) : (
         <>

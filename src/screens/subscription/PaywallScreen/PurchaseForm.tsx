@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
+import { Notice } from '@/src/components/feedback/Notice';
 import { RadioGroup } from '@/src/components/selection/RadioGroup';
 import { AppText } from '@/src/components/text/AppText';
 import { BILLING_PERIODS } from '@/src/features/subscription/products';
 import { useStoreState } from '@/src/hooks/useStores';
 import type { Product } from '@/src/services/billing';
 
-import { OutcomeNotice } from './OutcomeNotice';
 import { AccountLink, LegalLinks } from './PaywallLinks';
 import { useStyles } from './PaywallScreen-styles';
 import { PricesLoading, PricesUnavailable } from './PricePlaceholders';
@@ -42,26 +42,23 @@ export function PurchaseForm(): ReactElement {
 
   return (
     <>
-      <View>
-        {status === 'loading' && <PricesLoading />}
-        {status === 'unavailable' && <PricesUnavailable />}
-        {status === 'loaded' && (
-          <RadioGroup label={t('subscription.options')}>
-            {products.map((product, index) => (
-              <ProductOption
-                key={product.productId}
-                product={product}
-                selected={index === selectedIndex}
-                disabled={activeOperation !== null}
-                onPress={() => setSelectedIndex(index)}
-              />
-            ))}
-          </RadioGroup>
-        )}
-        <AccountLink />
-      </View>
+      {status === 'loading' && <PricesLoading />}
+      {status === 'unavailable' && <PricesUnavailable />}
+      {status === 'loaded' && (
+        <RadioGroup label={t('subscription.options')}>
+          {products.map((product, index) => (
+            <ProductOption
+              key={product.productId}
+              product={product}
+              selected={index === selectedIndex}
+              disabled={activeOperation !== null}
+              onPress={() => setSelectedIndex(index)}
+            />
+          ))}
+        </RadioGroup>
+      )}
       <View style={styles.actions}>
-        {notice !== null && <OutcomeNotice message={notice} />}
+        {notice !== null && <Notice icon="information-circle" message={notice} />}
         {status === 'unavailable' && (
           <Button label={t('subscription.retry')} icon="refresh" onPress={reloadProducts} />
         )}
@@ -88,6 +85,7 @@ export function PurchaseForm(): ReactElement {
               })}
             </AppText>
           )}
+          <AccountLink />
           <LegalLinks />
         </View>
       </View>

@@ -14,12 +14,15 @@ interface MapPromptProps {
   countryId: string;
   /** Shows the flag and the capital in place of the instruction; the map shows the position. */
   needsTeaching: boolean;
+  isAnswered: boolean;
 }
 
-export function MapPrompt({ countryId, needsTeaching }: MapPromptProps): ReactElement {
+export function MapPrompt({ countryId, needsTeaching, isAnswered }: MapPromptProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isShort } = useScreenLayout();
+  const { isLargeText, isShort } = useScreenLayout();
+  // The map then labels the country, and needs the room beside large feedback.
+  const hidesName = isAnswered && isShort && isLargeText;
   const { name, capital } = getCountry(countryId);
   const caption = needsTeaching ? t('quiz.teachingCapital', { capital }) : t('quiz.prompt.mapTap');
 
@@ -31,7 +34,7 @@ export function MapPrompt({ countryId, needsTeaching }: MapPromptProps): ReactEl
           {caption}
         </AppText>
       </View>
-      <PromptSubject>{name}</PromptSubject>
+      {!hidesName && <PromptSubject>{name}</PromptSubject>}
     </View>
   );
 }

@@ -12,12 +12,7 @@ export function PromptSubject({ children }: { children: string }): ReactElement 
   const fitsAsTitle = isTablet || (!isLargeText && children.length <= MAX_TITLE_LENGTH);
 
   return (
-    <AppText
-      variant={fitsAsTitle ? 'title' : 'heading'}
-      align="center"
-      numberOfLines={2}
-      adjustsFontSizeToFit
-    >
+    <AppText variant={fitsAsTitle ? 'title' : 'heading'} align="center">
       {children}
     </AppText>
   );

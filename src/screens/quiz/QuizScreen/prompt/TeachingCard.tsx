@@ -11,6 +11,9 @@ import type { Country } from '@/src/types/country';
 
 import { useStyles } from './prompt-styles';
 
+/** The card cannot grow; the feedback below it follows the system text size. */
+const MAX_FONT_SCALE = 1.15;
+
 interface TeachingCardProps {
   country: Country;
   flagHeight: number;
@@ -20,8 +23,8 @@ interface TeachingCardProps {
 export function TeachingCard({ country, flagHeight }: TeachingCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isShort, isTablet, isTwoColumn } = useScreenLayout();
-  const phoneVariant = isShort ? 'captionStrong' : 'cardTitle';
+  const { isCompact, isTablet, isTwoColumn } = useScreenLayout();
+  const phoneVariant = isCompact ? 'captionStrong' : 'cardTitle';
   // Drawing the map must not delay the feedback on the learner's tap.
   const showsMap = useDeferredValue(true, false);
 
@@ -32,18 +35,14 @@ export function TeachingCard({ country, flagHeight }: TeachingCardProps): ReactE
         <AppText
           variant={isTablet ? 'heading' : phoneVariant}
           align="center"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          style={styles.shrink}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {country.name}
         </AppText>
         <AppText
           variant={isTablet ? 'body' : 'caption'}
           align="center"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          style={styles.shrink}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {t('quiz.teachingCapital', { capital: country.capital })}
         </AppText>
