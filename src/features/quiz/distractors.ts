@@ -15,22 +15,33 @@ const CAPITAL_CONFLICTS: CountryPair[] = [
   ['BOL', 'GNQ'],
 ];
 
+const FLAG_CONFLICTS: CountryPair[] = [
+  ['TCD', 'ROU'],
+  ['IDN', 'MCO'],
+];
+
 /** Pairs that never share a question, because it would have two defensible answers. */
 const CONFLICTS: Record<Skill, CountryPair[]> = {
   countryToCapital: CAPITAL_CONFLICTS,
   capitalToCountry: CAPITAL_CONFLICTS,
-  flag: [
-    ['TCD', 'ROU'],
-    ['IDN', 'MCO'],
-  ],
+  flag: FLAG_CONFLICTS,
   map: [],
 };
+
+export function isConflicting({ countryId, skill }: Topic, otherId: string): boolean {
+  return CONFLICTS[skill].some((pair) => pair.includes(countryId) && pair.includes(otherId));
+}
+
+/** Whether the topic shows a flag that only its choices tell apart from another country's. */
+export function hasLookalikeFlag({ countryId, skill }: Topic): boolean {
+  return skill === 'flag' && FLAG_CONFLICTS.flat().includes(countryId);
+}
 
 export function isValidDistractor({ countryId, skill }: Topic, candidateId: string): boolean {
   return (
     candidateId !== countryId &&
     getCountry(candidateId).continent === getCountry(countryId).continent &&
-    !CONFLICTS[skill].some((pair) => pair.includes(countryId) && pair.includes(candidateId))
+    !isConflicting({ countryId, skill }, candidateId)
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Attempt, LearnerResponse, Question } from '@/src/types/quiz';
 
+import { isConflicting } from './distractors';
 import { findCorrectSpelling, findCountryIdByAnswer, gradeTypedAnswer } from './typedAnswer';
 
 export function gradeResponse(question: Question, response: LearnerResponse, ms: number): Attempt {
@@ -20,7 +21,9 @@ export function gradeResponse(question: Question, response: LearnerResponse, ms:
     case 'text': {
       const grade = gradeTypedAnswer(response.text, countryId, skill);
       if (grade === 'wrong') {
-        return { ...miss, chosenId: findCountryIdByAnswer(response.text, skill) };
+        const chosenId = findCountryIdByAnswer(response.text, skill);
+        // "Jerusalem" typed for Palestine is not a mix-up with Israel.
+        return chosenId && isConflicting(question, chosenId) ? miss : { ...miss, chosenId };
       }
       const correctSpelling =
         grade === 'misspelled' ? findCorrectSpelling(response.text, countryId, skill) : null;

@@ -9,6 +9,7 @@ import type { Learner } from '@/src/types/learner';
 import type { Question, QuestionFormat, SessionRequest } from '@/src/types/quiz';
 import type { MixUp, Topic } from '@/src/types/review';
 
+import { hasLookalikeFlag } from './distractors';
 import { getConfusedCountryIds } from './mixUps';
 import { selectPracticeTopics } from './practice';
 import { createQuestion } from './questions';
@@ -21,16 +22,16 @@ export function createSessionQuestions(
   random: Random,
 ): Question[] {
   const { progress, now } = learner;
-  const createQuestions = (topics: Topic[], format?: QuestionFormat): Question[] =>
-    topics.map((topic) => createAdaptiveQuestion(topic, progress.mixUps, random, format));
+  const createQuestions = (topics: Topic[]): Question[] =>
+    topics.map((topic) => createAdaptiveQuestion(topic, progress.mixUps, random));
 
   switch (request.mode) {
     case 'capital':
     case 'flag':
-      return createQuestions(
-        selectPracticeTopics(request, learner, random),
-        request.isTyped ? 'typed' : 'choice',
-      );
+      return selectPracticeTopics(request, learner, random).map((topic) => {
+        const format = request.isTyped && !hasLookalikeFlag(topic) ? 'typed' : 'choice';
+        return createAdaptiveQuestion(topic, progress.mixUps, random, format);
+      });
     case 'map':
       return createQuestions(selectPracticeTopics(request, learner, random));
     case 'coaching':

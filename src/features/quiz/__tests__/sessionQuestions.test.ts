@@ -78,6 +78,15 @@ describe('a practice session', () => {
     expect(createQuestions({ scope: SOUTH_AMERICA, questionCount: 30 })).toHaveLength(12);
   });
 
+  it.each([
+    ['TCD', 'choice'],
+    ['PER', 'typed'],
+  ])('with typed answers asks the flag of %s in the format %s', (countryId, expectedFormat) => {
+    const learner = createLearner({ plan: { targetCountryIds: [countryId] } });
+    const request = { mode: 'flag', scope: { type: 'plan' }, isTyped: true };
+    expect(createQuestions(request, learner)[0].format).toBe(expectedFormat);
+  });
+
   it('prefers a due item to unseen ones', () => {
     const learner = createLearner({ items: [createItem('TUV')] });
     expect(getCountryIds(createQuestions({}, learner))).toContain('TUV');
