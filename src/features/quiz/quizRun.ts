@@ -1,3 +1,4 @@
+import { DAILY_QUESTION_COUNT } from '@/src/features/daily/dailyQuiz';
 import type { Random } from '@/src/features/random/random';
 import { findItem, getItemId } from '@/src/features/review/topics';
 import { getTimedTopics, pickTimedTopic } from '@/src/features/timed/timedTopics';
@@ -70,15 +71,23 @@ export function getCurrentQuestion(run: QuizRun): Question {
 }
 
 /** Counts planned questions only, so that a retry changes neither number. */
-export function getPosition({ questions, questionIndex }: QuizRun): {
+export function getPosition(run: QuizRun): {
   number: number;
   total: number;
 } {
+  const { questions, questionIndex } = run;
+  const earlierCount = countEarlierAnswers(run);
   const countTopics = (topics: Topic[]): number => new Set(topics.map(getItemId)).size;
   return {
-    number: countTopics(questions.slice(0, questionIndex + 1)),
-    total: countTopics(questions),
+    number: earlierCount + countTopics(questions.slice(0, questionIndex + 1)),
+    total: earlierCount + countTopics(questions),
   };
+}
+
+/** Returns the answered share of the questions, retries included. */
+export function getAnsweredRatio(run: QuizRun): number {
+  const earlierCount = countEarlierAnswers(run);
+  return (earlierCount + run.feedbackLog.length) / (earlierCount + run.questions.length);
 }
 
 /** Returns the feedback on the current question, or `null` while it is unanswered. */
@@ -131,6 +140,11 @@ export function resumeRun(run: QuizRun, now: Date, random: Random): QuizRun {
 export function isRunFinished(run: QuizRun, now: Date): boolean {
   if (run.timer) return getRemainingMs(run.timer, now) === 0;
   return run.feedbackLog.length === run.questions.length;
+}
+
+/** A continued daily quiz holds only its unanswered questions. */
+function countEarlierAnswers({ request, questions }: QuizRun): number {
+  return request.mode === 'daily' ? DAILY_QUESTION_COUNT - questions.length : 0;
 }
 
 function drawFromPool(

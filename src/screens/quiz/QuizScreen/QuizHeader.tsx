@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ScreenHeader } from '@/src/components/header/ScreenHeader';
 import { ProgressBar } from '@/src/components/stats/ProgressBar';
 import { AppText } from '@/src/components/text/AppText';
-import { getPosition, type QuizRun } from '@/src/features/quiz/quizRun';
+import { getAnsweredRatio, getPosition, type QuizRun } from '@/src/features/quiz/quizRun';
 
 import { Countdown } from './Countdown';
 import { useStyles } from './QuizScreen-styles';
@@ -27,7 +27,7 @@ export function QuizHeader({ run, onClose }: QuizHeaderProps): ReactElement {
       ) : (
         <View style={styles.row}>
           <ProgressBar
-            progress={run.feedbackLog.length / run.questions.length}
+            progress={getAnsweredRatio(run)}
             label={t('quiz.positionLabel', position)}
             style={styles.fill}
           />

@@ -67,3 +67,12 @@ it('shares a daily result that names no country', async () => {
     `Terrapin daily quiz, 2027-01-08: 9/10\n❌${'✅'.repeat(9)}`,
   ]);
 });
+
+it('an interrupted daily quiz continues with its question number', async () => {
+  const results = [true, true, false];
+  await renderApp({
+    progress: { dailyResults: [{ date: '2027-01-08', score: 2, total: 10, results }] },
+  });
+  await pressButton(/Daily quiz/);
+  expect(screen.getByLabelText('Question 4 of 10')).toBeOnTheScreen();
+});
