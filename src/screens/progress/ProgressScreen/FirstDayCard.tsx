@@ -6,16 +6,24 @@ import { Button } from '@/src/components/button/Button';
 import { Card } from '@/src/components/card/Card';
 import { Mascot } from '@/src/components/mascot/Mascot';
 import { AppText } from '@/src/components/text/AppText';
+import { useHasAccess } from '@/src/hooks/useAccess';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+import type { Destination } from '@/src/types/destination';
 
 import { useStyles } from './ProgressScreen-styles';
+
+const COACHING: Destination = { type: 'session', request: { mode: 'coaching' } };
+const CAPITAL_SETUP: Destination = { type: 'sessionSetup', mode: 'capital' };
 
 export function FirstDayCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTablet, isLargeText } = useScreenLayout();
   const openDestination = useOpenDestination();
+  const hasAccess = useHasAccess();
+  // After Reset progress, the free coaching session can already be used up.
+  const destination = hasAccess(COACHING) ? COACHING : CAPITAL_SETUP;
 
   return (
     <Card style={styles.columnCard}>
@@ -28,10 +36,7 @@ export function FirstDayCard(): ReactElement {
           <AppText color="textMuted">{t('progress.firstDay.message')}</AppText>
         </View>
       </View>
-      <Button
-        label={t('progress.firstDay.start')}
-        onPress={() => openDestination({ type: 'session', request: { mode: 'coaching' } })}
-      />
+      <Button label={t('progress.firstDay.start')} onPress={() => openDestination(destination)} />
     </Card>
   );
 }

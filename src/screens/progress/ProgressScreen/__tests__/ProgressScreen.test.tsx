@@ -28,6 +28,16 @@ describe('before the first answer', () => {
   });
 });
 
+test('"Start learning" opens Capitals once the free coaching session is used up', async () => {
+  const coachingUsage = { date: '2027-01-08', coachingUsedToday: 1, remainingCount: 0 };
+  await renderApp({ progress: { coachingUsage } });
+  await openTab('Progress');
+
+  await pressButton('Start learning');
+
+  expect(screen.getByRole('heading', { name: 'Capitals' })).toBeVisible();
+});
+
 describe('accuracy', () => {
   const totals = { capital: { score: 27, total: 30 }, daily: { score: 5, total: 10 } };
 
