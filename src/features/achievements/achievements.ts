@@ -50,7 +50,7 @@ export function unlockAchievements(
 }
 
 /** Returns the number of mastered countries in an area, out of all its countries. */
-export function getAreaMastery(
+function getAreaMastery(
   items: ReviewItems,
   area: AreaScope,
   skills: readonly Skill[],

@@ -6,7 +6,7 @@ const WEAK_LAPSE_COUNT = 2;
 const WEAK_ACCURACY = 0.6;
 
 /** Returns the share of the last 5 answers that were correct; 1 without answers. */
-export function getRecentAccuracy({ recentResults }: ReviewItem): number {
+function getRecentAccuracy({ recentResults }: ReviewItem): number {
   if (recentResults.length === 0) return 1;
   return recentResults.filter(Boolean).length / recentResults.length;
 }
