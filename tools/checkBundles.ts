@@ -1,7 +1,13 @@
-// Fails if a bundle written by `expo export --source-maps` has a module from dev/ or test/.
+// Prints the sizes of the bundles written by `expo export --source-maps`, and fails if one has a
+// module from dev/ or test/.
 import { readFileSync, statSync } from 'node:fs';
 
 const NON_PRODUCTION_SOURCE = /^\/(dev|test)\/|^\/src\/.*\/__tests__\//;
+
+function formatTotalSize(filePaths: string[]): string {
+  const byteCount = filePaths.reduce((sum, filePath) => sum + statSync(filePath).size, 0);
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
 
 const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8'));
 
@@ -17,5 +23,8 @@ for (const platform of ['ios', 'android']) {
   if (nonProductionSources.length > 0) {
     throw new Error(`${bundlePath} contains ${nonProductionSources.join(', ')}`);
   }
-  console.log(`${platform}: ${sources.length} modules, ${statSync(bundlePath).size} bytes`);
+
+  const assets: { path: string }[] = fileMetadata[platform].assets;
+  const assetSize = formatTotalSize(assets.map((asset) => `dist/${asset.path}`));
+  console.log(`${platform}: bytecode ${formatTotalSize([bundlePath])}, assets ${assetSize}`);
 }
