@@ -9,8 +9,8 @@ import { useProgress } from './useProgress';
 import { useStoreState } from './useStores';
 
 export function useIsPro(): boolean {
-  const now = useNow();
-  return useStoreState('entitlement', (state) => hasProAccess(state.entitlements, now));
+  const entitlements = useStoreState('entitlement', (state) => state.entitlements);
+  return useStoreState('time', (state) => hasProAccess(entitlements, state.now));
 }
 
 /** Returns a predicate for drawing locks. `useOpenDestination` enforces them. */

@@ -1,6 +1,6 @@
-import { useStoreState } from './useStores';
+import { useFocusedStoreState } from './useFocusedStoreState';
 
 /** Returns the time as of the last navigation, return to the foreground or midnight. */
 export function useNow(): Date {
-  return useStoreState('time', (state) => state.now);
+  return useFocusedStoreState('time', (state) => state.now);
 }

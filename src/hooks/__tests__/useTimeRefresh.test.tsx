@@ -4,15 +4,14 @@ import { createFakeClock } from '@/dev/fakes/createFakeClock';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { returnToForeground } from '@/test/helpers/device';
 
-import { useNow } from '../useNow';
-import { StoresProvider } from '../useStores';
+import { StoresProvider, useStoreState } from '../useStores';
 import { useTimeRefresh } from '../useTimeRefresh';
 
 jest.useFakeTimers();
 
 function useRefreshedNow() {
   useTimeRefresh();
-  return useNow();
+  return useStoreState('time', (state) => state.now);
 }
 
 function renderNow(start: Date) {
