@@ -14,15 +14,16 @@ function getRecentAccuracy({ recentResults }: ReviewItem): number {
 /** Returns the weak items of `skills`: weakest first, mastered items last. */
 export function getWeakItems(items: ReviewItems, skills: readonly Skill[]): ReviewItem[] {
   return Object.values(items)
-    .filter((item) => skills.includes(item.skill) && isWeak(item))
+    .filter((item) => skills.includes(item.skill))
+    .map((item) => ({
+      item,
+      masteryRank: Number(isMastered(item)),
+      accuracy: getRecentAccuracy(item),
+    }))
+    .filter(({ item, accuracy }) => item.lapses >= WEAK_LAPSE_COUNT || accuracy < WEAK_ACCURACY)
     .sort(
       (a, b) =>
-        Number(isMastered(a)) - Number(isMastered(b)) ||
-        getRecentAccuracy(a) - getRecentAccuracy(b) ||
-        b.lapses - a.lapses,
-    );
-}
-
-function isWeak(item: ReviewItem): boolean {
-  return item.lapses >= WEAK_LAPSE_COUNT || getRecentAccuracy(item) < WEAK_ACCURACY;
+        a.masteryRank - b.masteryRank || a.accuracy - b.accuracy || b.item.lapses - a.item.lapses,
+    )
+    .map(({ item }) => item);
 }
