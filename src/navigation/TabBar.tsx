@@ -72,7 +72,7 @@ const useStyles = defineStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     justifyContent: 'center',
     borderTopWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, maxWidth: 130, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },

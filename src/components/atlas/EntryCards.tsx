@@ -32,11 +32,9 @@ export const EntryCards = memo(function EntryCards({
   isBesideList = false,
 }: EntryCardsProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText, isTwoColumn } = useScreenLayout();
+  const { isTwoColumn } = useScreenLayout();
   const { width, fontScale } = useWindowDimensions();
-  const hasColumns = isBesideList
-    ? width / fontScale >= CARD_COLUMNS_MIN_WIDTH
-    : isTwoColumn && !isLargeText;
+  const hasColumns = isBesideList ? width / fontScale >= CARD_COLUMNS_MIN_WIDTH : isTwoColumn;
 
   const map = <CountryOutlineMap countryId={country.id} />;
   const facts = <FactsCard country={country} />;

@@ -13,6 +13,7 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   twoColumns: { maxWidth: size.twoColumnWidth + 2 * spacing.xl },
   fullWidthColumn: { maxWidth: '100%' },
   header: { paddingVertical: spacing.sm },
+  shortHeader: { paddingVertical: spacing.xs },
   content: { flexGrow: 1, paddingBottom: spacing.md },
   fixedContent: { flexShrink: 1, flexBasis: 0 },
   sheet: {

@@ -4,7 +4,6 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
-import { spacing } from '@/src/theme/tokens';
 
 import { useStyles } from './Screen-styles';
 
@@ -42,7 +41,7 @@ export function Screen({
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const insetStyle = {
-    paddingTop: Math.max(insets.top, spacing.xs),
+    paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -66,7 +65,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, insetStyle]}
     >
-      <View style={[columnStyle, !isShort && styles.header]}>{header}</View>
+      <View style={[columnStyle, isShort ? styles.shortHeader : styles.header]}>{header}</View>
       {scroll ? (
         <ScrollView
           ref={scrollRef}

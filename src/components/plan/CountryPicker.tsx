@@ -1,16 +1,16 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
 import { IconButton } from '@/src/components/button/IconButton';
-import { Card } from '@/src/components/card/Card';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { Flag } from '@/src/components/flag/Flag';
 import { ScreenHeader } from '@/src/components/header/ScreenHeader';
 import { Icon } from '@/src/components/icon/Icon';
 import { SearchField } from '@/src/components/input/SearchField';
 import { Screen } from '@/src/components/layout/Screen';
+import { ListCard } from '@/src/components/list/ListCard';
 import { ListRow } from '@/src/components/list/ListRow';
 import { Chip } from '@/src/components/selection/Chip';
 import { getCountry } from '@/src/data/countries';
@@ -59,20 +59,17 @@ export function CountryPicker({
   }
 
   const doneLabel = t('plan.countryPicker.done', { count: selectedIds.length });
-  const searchField = (
-    <SearchField label={t('plan.countryPicker.search')} value={query} onChangeText={setQuery} />
-  );
-  // In a short window the header holds both controls, so that the list shows above the keyboard.
-  const header = isShort ? (
-    <ScreenHeader
-      right={<IconButton filled icon="checkmark" label={doneLabel} onPress={onClose} />}
-    >
-      {searchField}
-    </ScreenHeader>
-  ) : (
+  // In a short window the search field and Done share a row, so the list shows above the keyboard.
+  const header = (
     <>
-      <ScreenHeader title={t('plan.countryPicker.title')} onBack={onClose} />
-      {searchField}
+      {!isShort && <ScreenHeader title={t('plan.countryPicker.title')} onBack={onClose} />}
+      <ScreenHeader
+        right={
+          isShort && <IconButton filled icon="checkmark" label={doneLabel} onPress={onClose} />
+        }
+      >
+        <SearchField label={t('plan.countryPicker.search')} value={query} onChangeText={setQuery} />
+      </ScreenHeader>
     </>
   );
 
@@ -82,25 +79,18 @@ export function CountryPicker({
       header={header}
       footer={!isShort && <Button label={doneLabel} onPress={onClose} />}
     >
-      <Card style={styles.listCard}>
-        <FlatList
-          data={matches}
-          extraData={selectedIds}
-          renderItem={({ item }) => renderCountry(item)}
-          initialNumToRender={16}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.listContent}
-          ListEmptyComponent={
-            <EmptyState
-              mood="surprised"
-              title={t('plan.countryPicker.emptyTitle')}
-              message={t('plan.countryPicker.emptyMessage')}
-            />
-          }
-        />
-      </Card>
+      <ListCard
+        data={matches}
+        extraData={selectedIds}
+        renderItem={({ item }) => renderCountry(item)}
+        ListEmptyComponent={
+          <EmptyState
+            mood="surprised"
+            title={t('plan.countryPicker.emptyTitle')}
+            message={t('plan.countryPicker.emptyMessage')}
+          />
+        }
+      />
       {selectedIds.length > 0 && query === '' && (
         <ScrollView
           horizontal
@@ -127,6 +117,4 @@ export function CountryPicker({
 const styles = StyleSheet.create({
   chips: { flexGrow: 0, flexShrink: 0 },
   chipRow: { gap: spacing.sm },
-  listCard: { flex: 1, marginTop: spacing.xs, padding: 0, overflow: 'hidden' },
-  listContent: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { spacing } from '@/src/theme/tokens';
 
 import { Chip } from './Chip';
@@ -18,6 +19,7 @@ export function ChipGroup<Value>({
   onChange,
   horizontal = false,
 }: ChipGroupProps<Value>): ReactElement {
+  const { isTablet } = useScreenLayout();
   const scrollRef = useRef<ScrollView>(null);
 
   function scrollToChip(chipX: number): void {
@@ -46,8 +48,8 @@ export function ChipGroup<Value>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
+      style={[styles.scrollView, !isTablet && styles.edgeToEdge]}
+      contentContainerStyle={!isTablet && styles.edgeToEdgeContent}
     >
       {chips}
     </ScrollView>
@@ -57,9 +59,10 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
   // Runs under the screen margins, so that a partly visible chip shows that the row scrolls.
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl },
-  scrollContent: { paddingHorizontal: spacing.xl },
+  edgeToEdge: { marginHorizontal: -spacing.xl },
+  edgeToEdgeContent: { paddingHorizontal: spacing.xl },
   row: { flexDirection: 'row', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -25,35 +25,34 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactElement {
   const navigation = useNavigation();
-  const { isCompact, isTablet } = useScreenLayout();
+  const { isCompact, isLargeText, isTablet } = useScreenLayout();
+  // With little room the field comes first, so that it and its error stay above the keyboard.
+  const isFieldFirst = isCompact || isLargeText;
   const messageText = (
     <AppText color="textMuted" align="center" style={styles.message}>
       {message}
     </AppText>
   );
 
-  // The field comes first, so that it and its error stay above the keyboard.
-  if (isCompact) {
-    return (
-      <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
-        {children}
-        {submitButton}
-        {messageText}
-      </Screen>
-    );
-  }
+  const header = (
+    <ScreenHeader title={isFieldFirst ? title : undefined} onBack={navigation.goBack} />
+  );
+  const isButtonPinned = !isFieldFirst && !isTablet;
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />} footer={!isTablet && submitButton}>
-      <View style={styles.introduction}>
-        <Mascot mood={hasError ? 'surprised' : 'idle'} width={110} />
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
-        {messageText}
-      </View>
+    <Screen header={header} footer={isButtonPinned && submitButton}>
+      {!isFieldFirst && (
+        <View style={styles.introduction}>
+          <Mascot mood={hasError ? 'surprised' : 'idle'} width={90} />
+          <AppText variant="heading" role="heading" align="center">
+            {title}
+          </AppText>
+          {messageText}
+        </View>
+      )}
       {children}
-      {isTablet && submitButton}
+      {!isButtonPinned && submitButton}
+      {isFieldFirst && messageText}
     </Screen>
   );
 }

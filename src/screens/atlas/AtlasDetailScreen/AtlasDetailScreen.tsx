@@ -6,7 +6,6 @@ import { PracticeButton } from '@/src/components/atlas/PracticeButton';
 import { Screen } from '@/src/components/layout/Screen';
 import { getCountry } from '@/src/data/countries';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
-import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { RootScreenProps } from '@/src/navigation/routes';
 
 export function AtlasDetailScreen({
@@ -14,7 +13,6 @@ export function AtlasDetailScreen({
   route,
 }: RootScreenProps<'AtlasDetail'>): ReactElement {
   const openDestination = useOpenDestination();
-  const { isTwoColumn } = useScreenLayout();
   const country = getCountry(route.params.countryId);
 
   function openNeighbor(countryId: string): void {
@@ -26,7 +24,6 @@ export function AtlasDetailScreen({
       wide
       header={<EntryHeader country={country} onBack={navigation.goBack} />}
       footer={<PracticeButton country={country} />}
-      footerVariant={isTwoColumn ? 'plain' : 'sheet'}
     >
       <EntryCards country={country} onNeighborPress={openNeighbor} />
     </Screen>

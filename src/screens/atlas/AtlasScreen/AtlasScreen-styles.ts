@@ -8,7 +8,6 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   entryColumn: { flex: 1.85, gap: spacing.md },
   entry: { flex: 1 },
   entryContent: { gap: spacing.md },
-  listCard: { flex: 1, padding: 0, overflow: 'hidden' },
   listContent: { flexGrow: 1, padding: spacing.xs },
   row: {
     flexDirection: 'row',

@@ -1,10 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
-import { Card } from '@/src/components/card/Card';
 import { SearchField } from '@/src/components/input/SearchField';
+import { ListCard } from '@/src/components/list/ListCard';
 import { AreaPicker } from '@/src/components/selection/AreaPicker';
 import { searchCountries } from '@/src/features/atlas/search';
 import { getAreaCountryIds } from '@/src/features/quiz/areas';
@@ -16,10 +16,6 @@ import type { AreaScope } from '@/src/types/quiz';
 import { useStyles } from './AtlasScreen-styles';
 import { AtlasRow } from './AtlasRow';
 import { NoMatches } from './NoMatches';
-
-/** In screen heights. The default of 21 would mount all 197 rows. */
-const RENDER_WINDOW_SIZE = 7;
-const INITIAL_ROW_COUNT = 14;
 
 interface CountryListProps {
   selectedId: string | null;
@@ -51,31 +47,25 @@ export function CountryList({ selectedId, onCountryPress }: CountryListProps): R
     <>
       <SearchField label={t('atlas.list.search')} value={query} onChangeText={setQuery} />
       {!hidesAreaPicker && <AreaPicker horizontal value={area} onChange={setArea} />}
-      <Card style={styles.listCard}>
-        <FlatList
-          ref={listRef}
-          data={visibleCountries}
-          renderItem={({ item }) => (
-            <AtlasRow
-              country={item}
-              isLocked={!hasAccess({ type: 'atlasEntry', countryId: item.id })}
-              isSelected={item.id === selectedId}
-              onPress={onCountryPress}
-            />
-          )}
-          ListEmptyComponent={
-            <NoMatches
-              worldMatchCount={matches.length}
-              onSearchWorld={() => setArea({ type: 'world' })}
-            />
-          }
-          initialNumToRender={INITIAL_ROW_COUNT}
-          windowSize={RENDER_WINDOW_SIZE}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.listContent}
-        />
-      </Card>
+      <ListCard
+        ref={listRef}
+        data={visibleCountries}
+        renderItem={({ item }) => (
+          <AtlasRow
+            country={item}
+            isLocked={!hasAccess({ type: 'atlasEntry', countryId: item.id })}
+            isSelected={item.id === selectedId}
+            onPress={onCountryPress}
+          />
+        )}
+        ListEmptyComponent={
+          <NoMatches
+            worldMatchCount={matches.length}
+            onSearchWorld={() => setArea({ type: 'world' })}
+          />
+        }
+        contentContainerStyle={styles.listContent}
+      />
     </>
   );
 }

@@ -25,7 +25,7 @@ const MODES: { mode: SetupMode; icon: IconName }[] = [
 export function ModeGrid(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact, isLargeText } = useScreenLayout();
+  const { isCompact, isLargeText, isTablet } = useScreenLayout();
   const openDestination = useOpenDestination();
   const hasAccess = useHasAccess();
 
@@ -37,7 +37,7 @@ export function ModeGrid(): ReactElement {
           <Card
             key={mode}
             onPress={() => openDestination({ type: 'sessionSetup', mode })}
-            style={[styles.modeCard, isLargeText && styles.fullWidthModeCard]}
+            style={[styles.modeCard, isLargeText && !isTablet && styles.fullWidthModeCard]}
           >
             <IconTile icon={icon} />
             <AppText variant="cardTitle" style={styles.modeTitle}>

@@ -64,7 +64,13 @@ export function OnboardingStep({
       }
       footer={footer}
     >
-      <View style={isTwoColumn && [styles.row, isTablet && styles.centeredRow]}>
+      <View
+        style={
+          isTwoColumn
+            ? [styles.row, isTablet && styles.centeredRow]
+            : isTablet && styles.tabletColumn
+        }
+      >
         <View style={[styles.introduction, isTwoColumn && styles.column]}>
           <Mascot
             width={isTablet ? 240 : phoneMascotWidth}

@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
 
-import { Card } from '@/src/components/card/Card';
 import { Screen } from '@/src/components/layout/Screen';
+import { ListCard } from '@/src/components/list/ListCard';
 import { AreaPicker } from '@/src/components/selection/AreaPicker';
 import { getCountry } from '@/src/data/countries';
 import { sortByName } from '@/src/features/atlas/names';
@@ -12,10 +11,6 @@ import { getScopeKey } from '@/src/features/quiz/scope';
 import type { AreaScope } from '@/src/types/quiz';
 
 import { MasteryListRow } from './MasteryListRow';
-import { useStyles } from './MasteryMapScreen-styles';
-
-/** In screen heights. The default of 21 would mount all 197 rows. */
-const RENDER_WINDOW_SIZE = 7;
 
 interface MasteryListViewProps {
   header: ReactNode;
@@ -31,30 +26,25 @@ export function MasteryListView({
   onAreaChange,
   levels,
 }: MasteryListViewProps): ReactElement {
-  const styles = useStyles();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const areaCountries = useMemo(() => sortByName(getAreaCountryIds(area).map(getCountry)), [area]);
 
   return (
-    <Screen scroll={false} header={header}>
+    <Screen wide scroll={false} header={header}>
       <AreaPicker horizontal value={area} onChange={onAreaChange} />
-      <Card style={styles.listCard}>
-        <FlatList
-          // A new key starts another area at the top.
-          key={getScopeKey(area)}
-          data={areaCountries}
-          renderItem={({ item: { id } }) => (
-            <MasteryListRow
-              countryId={id}
-              level={levels[id]}
-              isExpanded={id === expandedId}
-              onExpandedIdChange={setExpandedId}
-            />
-          )}
-          windowSize={RENDER_WINDOW_SIZE}
-          contentContainerStyle={styles.listContent}
-        />
-      </Card>
+      <ListCard
+        // A new key starts another area at the top.
+        key={getScopeKey(area)}
+        data={areaCountries}
+        renderItem={({ item: { id } }) => (
+          <MasteryListRow
+            countryId={id}
+            level={levels[id]}
+            isExpanded={id === expandedId}
+            onExpandedIdChange={setExpandedId}
+          />
+        )}
+      />
     </Screen>
   );
 }

@@ -14,7 +14,5 @@ export const useStyles = defineStyles(({ spacing }) => ({
   details: { gap: spacing.md },
   detailsHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 
-  listCard: { flex: 1, padding: 0, overflow: 'hidden' },
-  listContent: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   rowDetails: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
 }));

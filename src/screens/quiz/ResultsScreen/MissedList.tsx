@@ -7,12 +7,15 @@ import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { getCountry } from '@/src/data/countries';
 import type { Question } from '@/src/types/quiz';
 
+import { useStyles } from './ResultsScreen-styles';
+
 export function MissedList({ questions }: { questions: Question[] }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const countryIds = [...new Set(questions.map((question) => question.countryId))];
 
   return (
-    <Card>
+    <Card style={styles.missedList}>
       <SectionLabel>{t('results.missed', { count: countryIds.length })}</SectionLabel>
       {countryIds.map((countryId) => (
         <CountryRow

@@ -5,6 +5,7 @@ export const useStyles = defineStyles(({ spacing }) => ({
   content: { gap: spacing.md },
   centered: { marginVertical: 'auto' },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  missedList: { flexGrow: 1 },
   fill: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   action: { flexGrow: 1 },

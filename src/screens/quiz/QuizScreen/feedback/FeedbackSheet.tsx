@@ -64,8 +64,8 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
           onPress={onContinue}
           style={styles.continueButton}
         />
-        {/* Continue appears in the position of Check. */}
-        {question.format === 'typed' && <DoubleTapGuard />}
+        {/* These buttons appear in the position of Check or "I don't know". */}
+        {feedback.response.type !== 'country' && <DoubleTapGuard />}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ interface PromptLayout {
   smallFlagHeight: number;
 }
 
-const SHORT_LAYOUT: PromptLayout = { minHeight: 136, pictureHeight: 92, smallFlagHeight: 32 };
+const SHORT_LAYOUT: PromptLayout = { minHeight: 128, pictureHeight: 84, smallFlagHeight: 32 };
 const COMPACT_LAYOUT: PromptLayout = { minHeight: 180, pictureHeight: 120, smallFlagHeight: 56 };
 const PHONE_LAYOUT: PromptLayout = { minHeight: 200, pictureHeight: 130, smallFlagHeight: 70 };
 const TABLET_PICTURE_HEIGHTS = { pictureHeight: 180, smallFlagHeight: 120 };
