@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -46,7 +46,9 @@ export function MapQuestion({
   const [hint, setHint] = useState<Hint | null>(null);
   const isAnswered = chosenId !== undefined;
 
-  const labels = useMemo(() => getLabels(targetId, chosenId), [targetId, chosenId]);
+  // Redrawing the map must not delay the rest of the feedback.
+  const drawnChosenId = useDeferredValue(chosenId);
+  const labels = useMemo(() => getLabels(targetId, drawnChosenId), [targetId, drawnChosenId]);
   const fills = useMemo((): MapFills => {
     const getFill = (id: string): string => (id === targetId ? colors.primary : colors.error);
     return Object.fromEntries(labels.map(({ countryId }) => [countryId, getFill(countryId)]));
