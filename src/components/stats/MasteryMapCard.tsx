@@ -23,7 +23,7 @@ export const MasteryMapCard = memo(function MasteryMapCard({
   fills,
 }: MasteryMapCardProps): ReactElement {
   const { t } = useTranslation();
-    const navigation = useNavigation();
+  const navigation = useNavigation();
   const counts = countMasteryLevels(levels, { type: 'world' });
 
   return (
