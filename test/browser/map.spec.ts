@@ -62,15 +62,17 @@ test.beforeEach(async ({ page }) => {
   await page.getByRole('radio', { name: 'South America' }).tap();
   await tapButton('Start 10 questions');
   await page.getByTestId('map-land').waitFor();
-  // Waits until the new screen accepts touches.
-  await page.getByRole('button', { name: 'Zoom in' }).tap({ trial: true });
+  // Waits until the screen accepts touches. Retries on a map button would scroll the clipped map.
+  await page.getByRole('button', { name: "I don't know" }).tap({ trial: true });
 });
 
 test('a tap on the target after a pan and a pinch is correct', async ({ page }) => {
   const targetId = await getTargetId(page);
   const opening = await locateCountry(page, targetId);
 
-  await moveMap(page, [[opening, { x: opening.x + 40, y: opening.y + 20 }]]);
+  // In a browser a pinch drifts upward, which would carry a northern target out of view.
+  const centerY = page.viewportSize().height / 2;
+  await moveMap(page, [[opening, { x: opening.x + 40, y: centerY }]]);
   const { x, y } = await locateCountry(page, targetId);
   expect(x).toBeGreaterThan(opening.x + 20);
 
