@@ -50,11 +50,7 @@ export function unlockAchievements(
 }
 
 /** Returns the number of mastered countries in an area, out of all its countries. */
-function getAreaMastery(
-  items: ReviewItems,
-  area: AreaScope,
-  skills: readonly Skill[],
-): Score {
+function getAreaMastery(items: ReviewItems, area: AreaScope, skills: readonly Skill[]): Score {
   const countryIds = getAreaCountryIds(area);
   return { score: countMasteredCountries(items, countryIds, skills), total: countryIds.length };
 }
