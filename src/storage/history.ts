@@ -37,7 +37,7 @@ export async function appendToHistory(
 }
 
 export function clearHistory(storage: RecordStorage): void {
-  storage.removeAll(KEY_PREFIX);
+  storage.removeByPrefix(KEY_PREFIX);
 }
 
 function getChunkRecord(chunkIndex: number): RecordDefinition<Session[]> {

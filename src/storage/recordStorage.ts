@@ -32,7 +32,7 @@ export interface RecordStorage {
   /** Writes after all queued writes, and rejects instead of retrying. */
   writeOnce: <T>(record: RecordDefinition<T>, data: T) => Promise<void>;
   /** Queues the removal of every key that starts with `keyPrefix`. */
-  removeAll: (keyPrefix: string) => void;
+  removeByPrefix: (keyPrefix: string) => void;
   /** Moves an invalid value to a key that the app never overwrites. */
   quarantine: (key: string, now: Date) => Promise<void>;
   flush: () => Promise<void>;
@@ -66,7 +66,7 @@ export function createRecordStorage(
       await queue.flush();
       await setRecord(record, data);
     },
-    removeAll: (keyPrefix) =>
+    removeByPrefix: (keyPrefix) =>
       queue.enqueue({
         key: keyPrefix,
         run: async () => {

@@ -13,16 +13,17 @@ interface WriteQueue {
 
 export interface WriteListener {
   onFailure: (error: unknown) => void;
-  onDrain: () => void;
+  /** Every queued write has succeeded. */
+  onIdle: () => void;
 }
 
 /** Runs writes one at a time, in order. A failed write blocks the later ones until a retry succeeds. */
 export function createWriteQueue(listener: WriteListener): WriteQueue {
   let writes: Write[] = [];
-  let draining: Promise<void> | null = null;
+  let activeFlush: Promise<void> | null = null;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  async function drain(): Promise<void> {
+  async function runWrites(): Promise<void> {
     clearTimeout(retryTimeout);
     try {
       // Yields first, so that the writes of one synchronous action are coalesced.
@@ -32,23 +33,23 @@ export function createWriteQueue(listener: WriteListener): WriteQueue {
         await current.run();
         writes = writes.filter((write) => write !== current);
       }
-      listener.onDrain();
+      listener.onIdle();
     } catch (error) {
-      retryTimeout = setTimeout(startDraining, RETRY_DELAY_MS);
+      retryTimeout = setTimeout(startFlush, RETRY_DELAY_MS);
       listener.onFailure(error);
       throw error;
     } finally {
-      draining = null;
+      activeFlush = null;
     }
   }
 
   function flush(): Promise<void> {
-    draining ??= drain();
-    return draining;
+    activeFlush ??= runWrites();
+    return activeFlush;
   }
 
-  function startDraining(): void {
-    // `drain` has already reported the error and scheduled the retry.
+  function startFlush(): void {
+    // `runWrites` has already reported the error and scheduled the retry.
     flush().catch(() => {});
   }
 
@@ -57,7 +58,7 @@ export function createWriteQueue(listener: WriteListener): WriteQueue {
       // Only the last write may be superseded; replacing an earlier one would reorder keys.
       if (writes.at(-1)?.key === write.key) writes.pop();
       writes.push(write);
-      startDraining();
+      startFlush();
     },
     flush,
   };

@@ -38,7 +38,7 @@ export function createStores(services: Services): Stores {
       saveStatus.setState({ isFailing: true });
       diagnostics.getState().logError('writeRecord', error);
     },
-    onDrain: () => saveStatus.setState({ isFailing: false }),
+    onIdle: () => saveStatus.setState({ isFailing: false }),
   });
 
   const time = createTimeStore(services);

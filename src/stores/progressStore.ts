@@ -36,7 +36,7 @@ export function createProgressStore(
   { plan, diagnostics }: Dependencies,
 ): StoreApi<ProgressState> {
   return createStore<ProgressState>((set, get) => {
-    let archiving = Promise.resolve();
+    let pendingArchive = Promise.resolve();
 
     function writeProgress(progress: Progress): void {
       storage.write(progressRecord, progress);
@@ -56,7 +56,7 @@ export function createProgressStore(
       progress: EMPTY_PROGRESS,
       saveProgress: (progress) => {
         writeProgress(progress);
-        archiving = archiving
+        pendingArchive = pendingArchive
           .then(archiveSessions)
           .catch((error: unknown) => diagnostics.getState().logError('archiveSessions', error));
       },
@@ -68,7 +68,7 @@ export function createProgressStore(
         });
       },
       replaceData: async (replacement) => {
-        await archiving;
+        await pendingArchive;
         // The device's usage stays, so that a reset or an import grants no second free session.
         const { coachingUsage } = get().progress;
         const pending = { ...replacement, progress: { ...replacement.progress, coachingUsage } };
@@ -79,7 +79,7 @@ export function createProgressStore(
         clearHistory(storage);
         if (replacement.plan) plan.getState().savePlan(replacement.plan);
         writeProgress(replacement.progress);
-        storage.removeAll(pendingImportRecord.key);
+        storage.removeByPrefix(pendingImportRecord.key);
       },
       resetProgress: () => get().replaceData({ plan: null, progress: EMPTY_PROGRESS }),
     };

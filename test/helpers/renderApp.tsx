@@ -36,7 +36,7 @@ export async function renderApp({
   // Animations, list batches and retries then run only when a test advances the timers.
   // Microtasks stay real, because a gesture reaches React through one.
   jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-  const storage = createRecordStorage(services.keyValueStorage, { onFailure() {}, onDrain() {} });
+  const storage = createRecordStorage(services.keyValueStorage, { onFailure() {}, onIdle() {} });
   if (plan) await storage.writeOnce(planRecord, createPlan(plan));
   if (progress) await storage.writeOnce(progressRecord, createProgress(progress));
   if (settings)

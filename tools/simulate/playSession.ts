@@ -17,7 +17,7 @@ import type { Learner } from '@/src/types/learner';
 import type { Progress } from '@/src/types/progress';
 import type { SessionRequest } from '@/src/types/quiz';
 
-import type { Responder } from './responders';
+import type { ResponseGenerator } from './responseGenerators';
 
 /** Guesses take as long as recalled answers, so placement's time limit filters none of them. */
 const ANSWER_MS = 3_000;
@@ -26,7 +26,7 @@ const ANSWER_MS = 3_000;
 export function playSession(
   request: SessionRequest,
   learner: Learner,
-  getResponse: Responder,
+  generateResponse: ResponseGenerator,
   random: Random,
 ): Learner {
   const { plan, now } = learner;
@@ -45,7 +45,7 @@ export function playSession(
   };
   while (!isRunFinished(run, now)) {
     const question = getCurrentQuestion(run);
-    const attempt = gradeResponse(question, getResponse(question, dayIndex), ANSWER_MS);
+    const attempt = gradeResponse(question, generateResponse(question, dayIndex), ANSWER_MS);
     progress = recordAttempt(progress, attempt, now);
     run = advanceRun(addAttempt(run, attempt, random), now, random);
   }

@@ -6,10 +6,10 @@ import { SKILLS } from '@/src/types/review';
 import { AFRICA_IDS, createNewLearner, listPlanTopics, WORLD_IDS } from './learners';
 import { createMemory } from './memory';
 import {
-  createFixedAccuracyResponder,
-  createGuessingResponder,
-  type Responder,
-} from './responders';
+  createFixedAccuracyGenerator,
+  createGuessingGenerator,
+  type ResponseGenerator,
+} from './responseGenerators';
 import {
   countActualDays,
   countForecastDays,
@@ -48,10 +48,10 @@ const SCENARIOS: ForecastScenario[] = [
   { initialLearner: createNewLearner(WORLD_IDS, SKILLS, 15), dailyRequests: COACHING },
 ];
 
-function createResponder(accuracy: Accuracy, random: Random): Responder {
+function createResponseGenerator(accuracy: Accuracy, random: Random): ResponseGenerator {
   return accuracy === 'FSRS'
-    ? createGuessingResponder(createMemory([], random), random)
-    : createFixedAccuracyResponder(accuracy, random);
+    ? createGuessingGenerator(createMemory([], random), random)
+    : createFixedAccuracyGenerator(accuracy, random);
 }
 
 function measureRun(getLearner: Timeline): RunResult {
@@ -72,7 +72,7 @@ function createRow(
 ): Record<string, string | number> {
   const results = SEEDS.map((seed) => {
     const random = createSeededRandom(seed);
-    return measureRun(createTimeline(scenario, createResponder(accuracy, random), random));
+    return measureRun(createTimeline(scenario, createResponseGenerator(accuracy, random), random));
   });
   const errors = results.flatMap((result) => result.errors);
   const dateShifts = results.flatMap((result) => result.dateShifts);

@@ -7,7 +7,7 @@ import type { SessionRequest } from '@/src/types/quiz';
 
 import { advanceDay, listPlanTopics } from './learners';
 import { playSession } from './playSession';
-import type { Responder } from './responders';
+import type { ResponseGenerator } from './responseGenerators';
 
 export interface ForecastScenario {
   initialLearner: Learner;
@@ -20,7 +20,7 @@ export type Timeline = (dayIndex: number) => Learner;
 /** Plays the scenario's days on demand, each once. */
 export function createTimeline(
   { initialLearner, dailyRequests }: ForecastScenario,
-  responder: Responder,
+  generateResponse: ResponseGenerator,
   random: Random,
 ): Timeline {
   const states = [initialLearner];
@@ -28,7 +28,7 @@ export function createTimeline(
     while (states.length <= dayIndex) {
       let learner = states[states.length - 1];
       for (const request of dailyRequests)
-        learner = playSession(request, learner, responder, random);
+        learner = playSession(request, learner, generateResponse, random);
       states.push(advanceDay(learner));
     }
     return states[dayIndex];

@@ -19,14 +19,14 @@ export interface LearningScenario {
 /** Counts all answers until the plan's mean recall a week later, without guesses, reaches 90%. */
 export function countAnswersToTarget(
   { initialLearner, knownShare }: LearningScenario,
-  strategy: Strategy,
+  createDayPlayer: Strategy,
   seed: string,
 ): number {
   const random = createSeededRandom(seed);
   const topics = listPlanTopics(initialLearner);
   const knownTopics = shuffleArray(topics, random).slice(0, Math.round(topics.length * knownShare));
   const memory = createMemory(knownTopics, random);
-  const playDay = strategy(memory, random);
+  const playDay = createDayPlayer(memory, random);
 
   let learner = initialLearner;
   for (let dayIndex = 0; dayIndex < MAX_DAY_COUNT; dayIndex += 1) {
@@ -38,5 +38,5 @@ export function countAnswersToTarget(
       return learner.progress.unarchivedSessions.flatMap((session) => session.answers).length;
     }
   }
-  throw new Error(`${strategy.name} did not reach TARGET_RECALL in ${MAX_DAY_COUNT} days`);
+  throw new Error(`${createDayPlayer.name} did not reach TARGET_RECALL in ${MAX_DAY_COUNT} days`);
 }

@@ -9,25 +9,25 @@ beforeEach(async () => {
   app.getQuiz().startSession(TIMED);
 });
 
-function passSeconds(seconds) {
+function advanceSeconds(seconds) {
   app.clock.advance({ seconds });
   app.getQuiz().checkDeadline();
 }
 
 describe('a timed session', () => {
   it('is still running at 59 s', () => {
-    passSeconds(59);
+    advanceSeconds(59);
     expect(app.getQuiz().summary).toBeNull();
   });
 
   it('ends at 60 s with the number of correct answers', async () => {
     await app.answerQuestions([true, true]);
-    passSeconds(60);
+    advanceSeconds(60);
     expect(app.getQuiz().summary.score).toBe(2);
   });
 
   it('ends when a penalty uses up the remaining time', () => {
-    passSeconds(58);
+    advanceSeconds(58);
     app.submitAnswer(false);
     expect(app.getQuiz().summary).toMatchObject({ score: 0, total: 1 });
   });
@@ -39,9 +39,9 @@ describe('a timed session', () => {
   });
 
   it('loses no time while paused', () => {
-    passSeconds(10);
+    advanceSeconds(10);
     app.getQuiz().pauseSession();
-    passSeconds(600);
+    advanceSeconds(600);
     app.getQuiz().resumeSession();
     expect(getRemainingMs(app.getQuiz().run.timer, app.clock.getNow())).toBe(50_000);
   });
@@ -55,9 +55,9 @@ describe('a timed session', () => {
 
   it('keeps the best score of its scope after a lower one', async () => {
     await app.answerQuestions([true, true]);
-    passSeconds(60);
+    advanceSeconds(60);
     await app.playSession(TIMED, [true]);
-    passSeconds(60);
+    advanceSeconds(60);
     expect(app.getProgress().timedBests).toEqual({ 'continent:Asia': 2 });
   });
 });

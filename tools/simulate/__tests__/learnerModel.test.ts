@@ -4,7 +4,7 @@ import { createQuestion } from '@/src/features/quiz/questions';
 import { createSeededRandom } from '@/src/features/random/random';
 
 import { createMemory } from '../memory';
-import { createGuessingResponder, createSkippingResponder } from '../responders';
+import { createGuessingGenerator, createSkippingGenerator } from '../responseGenerators';
 
 const TOPIC = { countryId: 'FRA', skill: 'flag' };
 const QUESTION = createQuestion(TOPIC, createSeededRandom('question'));
@@ -46,11 +46,11 @@ describe('createMemory', () => {
   });
 });
 
-describe('createGuessingResponder', () => {
+describe('createGuessingGenerator', () => {
   it('guesses right one time in four', () => {
     const chosenIds = [0, 0.25, 0.5, 0.75].map(
       (value) =>
-        createGuessingResponder(createReviewedMemory([]), () => value)(QUESTION, 0).countryId,
+        createGuessingGenerator(createReviewedMemory([]), () => value)(QUESTION, 0).countryId,
     );
     expect(chosenIds.filter((countryId) => countryId === 'FRA')).toHaveLength(1);
   });
@@ -59,12 +59,12 @@ describe('createGuessingResponder', () => {
     const memory = createReviewedMemory([]);
     const expectedProbability = createReviewedMemory([0]).getRecallProbability(TOPIC, 7);
 
-    createGuessingResponder(memory, () => QUESTION.choiceIds.indexOf('FRA') / 4)(QUESTION, 0);
+    createGuessingGenerator(memory, () => QUESTION.choiceIds.indexOf('FRA') / 4)(QUESTION, 0);
 
     expect(memory.getRecallProbability(TOPIC, 7)).toBe(expectedProbability);
   });
 });
 
-it('createSkippingResponder skips a topic that it does not recall', () => {
-  expect(createSkippingResponder(createReviewedMemory([]))(QUESTION, 0)).toEqual({ type: 'skip' });
+it('createSkippingGenerator skips a topic that it does not recall', () => {
+  expect(createSkippingGenerator(createReviewedMemory([]))(QUESTION, 0)).toEqual({ type: 'skip' });
 });

@@ -5,7 +5,7 @@ import { launchStores } from '@/test/helpers/stores';
 
 import { advanceDay, AFRICA_IDS, createNewLearner } from '../learners';
 import { playSession } from '../playSession';
-import { createFixedAccuracyResponder } from '../responders';
+import { createFixedAccuracyGenerator } from '../responseGenerators';
 import { countActualDays, countForecastDays, createTimeline } from '../simulateForecast';
 import { countAnswersToTarget } from '../simulateLearning';
 import { getMean } from '../statistics';
@@ -36,7 +36,7 @@ describe('countAnswersToTarget', () => {
 
 it('playSession leaves the same review items as the quiz store', async () => {
   const isCorrect = ({ countryId, retryCount }) => retryCount > 0 || countryId < 'M';
-  const responder = (question) =>
+  const generateResponse = (question) =>
     isCorrect(question) ? { type: 'country', countryId: question.countryId } : { type: 'skip' };
   const app = await launchStores();
   let learner = createLearner({ plan: { dailyMinutes: 5 }, unlockedSkills: CAPITAL_SKILLS });
@@ -46,7 +46,7 @@ it('playSession leaves the same review items as the quiz store', async () => {
     while (!app.getQuiz().summary) await app.answerQuestions([isCorrect(app.getQuestion())]);
     app.clock.advance({ days: 1 });
     learner = advanceDay(
-      playSession({ mode: 'coaching' }, learner, responder, createSeededRandom('1')),
+      playSession({ mode: 'coaching' }, learner, generateResponse, createSeededRandom('1')),
     );
   }
 
@@ -57,10 +57,10 @@ it('the forecast is within 15% of a full coaching run at the prior accuracy', ()
   const random = createSeededRandom('1');
   const initialLearner = createNewLearner(AFRICA_IDS, CAPITAL_SKILLS, 5);
   const scenario = { initialLearner, dailyRequests: [{ mode: 'coaching' }] };
-  const responder = createFixedAccuracyResponder(0.85, random);
+  const generateResponse = createFixedAccuracyGenerator(0.85, random);
   const actualDays = getMean(
     Array.from({ length: 3 }, () =>
-      countActualDays(createTimeline(scenario, responder, random), 0),
+      countActualDays(createTimeline(scenario, generateResponse, random), 0),
     ),
   );
 

@@ -3,10 +3,10 @@ import type { LearnerResponse, Question } from '@/src/types/quiz';
 
 import type { Memory } from './memory';
 
-export type Responder = (question: Question, dayIndex: number) => LearnerResponse;
+export type ResponseGenerator = (question: Question, dayIndex: number) => LearnerResponse;
 
 /** Answers from memory, and otherwise picks one of the four choices at random. */
-export function createGuessingResponder(memory: Memory, random: Random): Responder {
+export function createGuessingGenerator(memory: Memory, random: Random): ResponseGenerator {
   return (question, dayIndex) => ({
     type: 'country',
     countryId: memory.reviewTopic(question, dayIndex)
@@ -16,12 +16,12 @@ export function createGuessingResponder(memory: Memory, random: Random): Respond
 }
 
 /** Answers from memory, and otherwise presses "I don't know". */
-export function createSkippingResponder(memory: Memory): Responder {
+export function createSkippingGenerator(memory: Memory): ResponseGenerator {
   return (question, dayIndex) => createResponse(question, memory.reviewTopic(question, dayIndex));
 }
 
 /** Answers correctly with probability `accuracy`, whatever was asked before. */
-export function createFixedAccuracyResponder(accuracy: number, random: Random): Responder {
+export function createFixedAccuracyGenerator(accuracy: number, random: Random): ResponseGenerator {
   return (question) => createResponse(question, random() < accuracy);
 }
 
