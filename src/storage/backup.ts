@@ -6,7 +6,7 @@ import type { Plan } from '@/src/types/plan';
 import type { Progress } from '@/src/types/progress';
 
 import { planSchema } from './schemas/planSchema';
-import { dateTimeSchema } from './schemas/primitives';
+import { dateTimeSchema, versionSchema } from './schemas/primitives';
 import { progressSchema } from './schemas/progressSchema';
 
 const BACKUP_FORMAT = 'terrapin-backup';
@@ -46,7 +46,7 @@ export class BackupError extends Error {
 const headerSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
 
 const backupSchema: v.GenericSchema<unknown, Backup> = v.object({
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  version: versionSchema,
   exportedAt: dateTimeSchema,
   plan: planSchema,
   progress: v.pipe(

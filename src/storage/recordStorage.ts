@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/src/services/keyValueStorage';
 
+import { versionSchema } from './schemas/primitives';
 import { createWriteQueue, type WriteListener } from './writeQueue';
 
 export interface RecordDefinition<T> {
@@ -41,7 +42,7 @@ export interface RecordStorage {
 const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() }),
+  v.object({ version: versionSchema, data: v.unknown() }),
 );
 
 export function createRecordStorage(

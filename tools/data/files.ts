@@ -26,3 +26,9 @@ export function writeGeneratedFile(fileName: string, content: string | Uint8Arra
   mkdirSync(path.dirname(outputPath), { recursive: true });
   writeFileSync(outputPath, content);
 }
+
+/** Writes one entry of `value` a line, which keeps diffs readable. */
+export function writeGeneratedJson(fileName: string, value: object): void {
+  const lines = Object.entries(value).map(([key, entry]) => `"${key}":${JSON.stringify(entry)}`);
+  writeGeneratedFile(fileName, `{\n${lines.join(',\n')}\n}\n`);
+}

@@ -6,7 +6,7 @@ import { SKILLS } from '@/src/types/review';
 
 const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
-// Each is one check rather than a pipe, because launch runs them for every field of 788 items.
+// These four are single checks rather than pipes: launch runs them for every field of 788 items.
 
 export const countSchema = v.custom<number>(
   (input) => Number.isSafeInteger(input) && Number(input) >= 0,
@@ -28,5 +28,7 @@ export const countryIdSchema = v.custom<string>(
   (input) => typeof input === 'string' && isCountryId(input),
   'Expected a country id',
 );
+
+export const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
 export const topicEntries = { countryId: countryIdSchema, skill: v.picklist(SKILLS) };

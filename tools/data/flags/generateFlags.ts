@@ -5,11 +5,17 @@ import sharp from 'sharp';
 
 import type { CountryFacts } from '@/src/types/country';
 import { FLAG_VIEW_BOX_WIDTH, type FlagArtwork, type FlagShape } from '@/src/types/flag';
-import { OUTPUT_DIRECTORY, readGeneratedJson, writeGeneratedFile } from '@/tools/data/files';
+import type { Size } from '@/src/types/map';
+import {
+  OUTPUT_DIRECTORY,
+  readGeneratedJson,
+  writeGeneratedFile,
+  writeGeneratedJson,
+} from '@/tools/data/files';
 
 import { flattenSvg, getAspectRatio } from './flattenSvg';
 import { blurLettering } from './lettering';
-import { rasterizeImage, readFlagImage, readFlagSvg, type Size } from './sources';
+import { rasterizeImage, readFlagImage, readFlagSvg } from './sources';
 
 /** 240 pt on a 3× screen. */
 const IMAGE_WIDTH = 720;
@@ -85,7 +91,7 @@ function createImageModule(flagAssets: string[]): string {
 /** Writes flags.json, and a PNG with an entry in flagImages.ts for each flag without shapes. */
 export async function generateFlags(): Promise<void> {
   rmSync(path.join(OUTPUT_DIRECTORY, 'flags'), { recursive: true, force: true });
-  const lines: string[] = [];
+  const artworkByAsset: Record<string, FlagArtwork> = {};
   const imageAssets: string[] = [];
 
   for (const { flagAsset } of readGeneratedJson<CountryFacts[]>('countries.json')) {
@@ -95,10 +101,9 @@ export async function generateFlags(): Promise<void> {
       writeGeneratedFile(`flags/${flagAsset}.png`, await createImage(flagAsset, aspectRatio));
       imageAssets.push(flagAsset);
     }
-    const artwork: FlagArtwork = { aspectRatio, shapes, outline: OUTLINES[flagAsset] };
-    lines.push(`"${flagAsset}":${JSON.stringify(artwork)}`);
+    artworkByAsset[flagAsset] = { aspectRatio, shapes, outline: OUTLINES[flagAsset] };
   }
 
-  writeGeneratedFile('flags.json', `{\n${lines.join(',\n')}\n}\n`);
+  writeGeneratedJson('flags.json', artworkByAsset);
   writeGeneratedFile('flagImages.ts', createImageModule(imageAssets));
 }

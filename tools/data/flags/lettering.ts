@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { Size } from './sources';
+import type { Size } from '@/src/types/map';
 
 const BLUR_SIGMA = 3.5;
 

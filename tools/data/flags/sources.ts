@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 
+import type { Size } from '@/src/types/map';
 import { getPackagePath, readPackageText } from '@/tools/data/files';
 
 /** Current designs of the flags that are outdated in svg-country-flags, keyed by flagAsset. */
@@ -15,11 +16,6 @@ const CORRECTED_SVGS: Record<string, string> = {
   sy: readFileSync(new URL('artwork/sy.svg', import.meta.url), 'utf8'),
   va: readPackageText('flag-icons/flags/1x1/va.svg'),
 };
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export function readFlagSvg(flagAsset: string): string {
   return CORRECTED_SVGS[flagAsset] ?? readPackageText(`svg-country-flags/svg/${flagAsset}.svg`);

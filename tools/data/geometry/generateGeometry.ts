@@ -2,8 +2,8 @@ import { getBounds } from '@/src/features/map/bounds';
 import { formatPath } from '@/src/features/map/rings';
 import type { Country } from '@/src/types/country';
 import type { LonLat, Ring } from '@/src/types/map';
+import { readGeneratedJson, writeGeneratedJson } from '@/tools/data/files';
 
-import { readGeneratedJson, writeGeneratedFile } from '../files';
 import { createFrames } from './frames';
 import { getAreaKm2, getLandMasses } from './landMasses';
 import { getNeighborIds } from './neighbors';
@@ -35,11 +35,6 @@ function mapCapitals<T>(
   return Object.fromEntries(capitals.map(([id, capital]) => [id, createValue(id, capital)]));
 }
 
-function writeJson(fileName: string, value: object): void {
-  const lines = Object.entries(value).map(([key, entry]) => `"${key}":${JSON.stringify(entry)}`);
-  writeGeneratedFile(fileName, `{\n${lines.join(',\n')}\n}\n`);
-}
-
 function generateWorldMap(atlas: Atlas, capitals: Capitals): void {
   const detail = simplifyAtlas(atlas, (id) =>
     Math.min(
@@ -60,7 +55,7 @@ function generateWorldMap(atlas: Atlas, capitals: Capitals): void {
   const otherLandIds = [...atlas.shapes.keys()].filter((id) => !countryIds.has(id)).sort();
   const neighborIds = getNeighborIds(atlas);
 
-  writeJson(
+  writeGeneratedJson(
     'geometry.json',
     mapCapitals(capitals, (id, capital) => ({
       shapePath: formatPath(getDetailRings(id)),
@@ -69,7 +64,7 @@ function generateWorldMap(atlas: Atlas, capitals: Capitals): void {
       neighborIds: neighborIds[id].filter((neighborId) => countryIds.has(neighborId)),
     })),
   );
-  writeJson('worldMap.json', {
+  writeGeneratedJson('worldMap.json', {
     frames: createFrames(),
     territories: mapCapitals(capitals, (id, capital) =>
       createTerritory(id, getLandMasses(detail, id), capital),
@@ -82,7 +77,7 @@ function generateWorldMap(atlas: Atlas, capitals: Capitals): void {
 
 function generateOutlines(atlas: Atlas, capitals: Capitals): void {
   const smallStates = capitals.filter(([id]) => getTotalAreaKm2(atlas, id) < MAX_OUTLINE_AREA_KM2);
-  writeJson(
+  writeGeneratedJson(
     'outlines.json',
     mapCapitals(smallStates, (id, capital) => createOutline(atlas, id, capital)),
   );

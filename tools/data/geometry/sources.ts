@@ -2,7 +2,7 @@ import { mergeArcs } from 'topojson-client';
 import { presimplify, sphericalTriangleArea } from 'topojson-simplify';
 import type { GeometryCollection, MultiPolygon, Polygon, Topology } from 'topojson-specification';
 
-import { readPackageJson } from '../files';
+import { readPackageJson } from '@/tools/data/files';
 
 type SourceProperties = { name: string; a3: string };
 type SourceTopology = Topology<{ countries: GeometryCollection<SourceProperties> }>;
