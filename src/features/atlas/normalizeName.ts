@@ -28,3 +28,8 @@ export function getSpellings(name: string): string[] {
   const forms = [fullForm, withoutArticle, withoutArticle.replace(' and ', ' ')];
   return [...new Set(forms.flatMap((form) => [form, form.replace(/^saint /, 'st ')]))];
 }
+
+/** Returns the form in which names are compared: normalized and without spaces. */
+export function createNameKey(text: string): string {
+  return removeSpaces(normalizeName(text));
+}

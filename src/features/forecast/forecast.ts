@@ -1,5 +1,5 @@
 import { countDaysSince } from '@/src/features/calendar/localDate';
-import { getMasteryLevel } from '@/src/features/review/mastery';
+import { countMasteredCountries } from '@/src/features/review/mastery';
 import type { Learner } from '@/src/types/learner';
 import { DAILY_MINUTES, type DailyMinutes } from '@/src/types/plan';
 
@@ -55,7 +55,6 @@ function getTripPace(learner: Learner, daysLeft: number): TripPace {
 }
 
 function isPlanMastered({ plan, progress, unlockedSkills }: Learner): boolean {
-  return plan.targetCountryIds.every(
-    (countryId) => getMasteryLevel(progress.items, countryId, unlockedSkills) === 'mastered',
-  );
+  const countryIds = plan.targetCountryIds;
+  return countMasteredCountries(progress.items, countryIds, unlockedSkills) === countryIds.length;
 }

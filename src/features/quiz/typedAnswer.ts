@@ -4,7 +4,7 @@ import {
   isWithinDistance,
   MAX_TYPO_DISTANCE,
 } from '@/src/features/atlas/editDistance';
-import { getSpellings, normalizeName, removeSpaces } from '@/src/features/atlas/normalizeName';
+import { createNameKey, getSpellings, removeSpaces } from '@/src/features/atlas/normalizeName';
 import type { Country } from '@/src/types/country';
 import type { Skill } from '@/src/types/review';
 
@@ -68,7 +68,7 @@ function findTypoDistance(typedKey: string, keys: string[]): number | null {
  */
 export function gradeTypedAnswer(text: string, countryId: string, skill: Skill): TypedAnswerGrade {
   const country = getCountry(countryId);
-  const typedKey = removeSpaces(normalizeName(text));
+  const typedKey = createNameKey(text);
   const distance = findTypoDistance(typedKey, getAcceptedKeys(country, skill));
   if (distance === null) return 'wrong';
   if (distance === 0) return 'correct';
@@ -82,7 +82,7 @@ export function gradeTypedAnswer(text: string, countryId: string, skill: Skill):
 /** Returns the accepted name nearest to `text`: "Cape Town", not "Pretoria", for "Cape Twon". */
 export function findCorrectSpelling(text: string, countryId: string, skill: Skill): string | null {
   const country = getCountry(countryId);
-  const typedKey = removeSpaces(normalizeName(text));
+  const typedKey = createNameKey(text);
   const distance = findTypoDistance(typedKey, getAcceptedKeys(country, skill));
   if (distance === null) return null;
   const names = skill === 'countryToCapital' ? listCapitals(country) : listNames(country);
@@ -91,7 +91,7 @@ export function findCorrectSpelling(text: string, countryId: string, skill: Skil
 
 /** Returns the country for which `text` would be accepted in a `skill` question, if any. */
 export function findCountryIdByAnswer(text: string, skill: Skill): string | null {
-  const typedKey = removeSpaces(normalizeName(text));
+  const typedKey = createNameKey(text);
   const exactMatch = countries.find((country) =>
     getAcceptedKeys(country, skill).includes(typedKey),
   );

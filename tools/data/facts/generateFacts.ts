@@ -1,7 +1,7 @@
 import { getCountryData, type TCountryCode, type TCurrencyCode } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
 
-import { normalizeName, removeSpaces } from '@/src/features/atlas/normalizeName';
+import { createNameKey } from '@/src/features/atlas/normalizeName';
 import type { CountryFacts } from '@/src/types/country';
 import { writeGeneratedFile } from '@/tools/data/files';
 import {
@@ -29,7 +29,7 @@ import { getAreaKm2 } from './factbook';
 import { getCapitalCoordinates } from './geonames';
 
 function isSameName(first: string, second: string): boolean {
-  return removeSpaces(normalizeName(first)) === removeSpaces(normalizeName(second));
+  return createNameKey(first) === createNameKey(second);
 }
 
 function getAlternativeNames(countryId: string, name: string, localName: string): string[] {

@@ -1,4 +1,4 @@
-import { getSpellings, normalizeName, removeSpaces } from '@/src/features/atlas/normalizeName';
+import { createNameKey, getSpellings, removeSpaces } from '@/src/features/atlas/normalizeName';
 import { readPackageJson } from '@/tools/data/files';
 import { CAPITAL_COORDINATES } from '@/tools/data/tables/corrections';
 
@@ -25,8 +25,7 @@ export function getCapitalCoordinates(
 
   const spellings = getSpellings(capital).map(removeSpaces);
   const matches = cities.filter(
-    (city) =>
-      city.country === alpha2Code && spellings.includes(removeSpaces(normalizeName(city.name))),
+    (city) => city.country === alpha2Code && spellings.includes(createNameKey(city.name)),
   );
   if (matches.length !== 1) {
     throw new Error(

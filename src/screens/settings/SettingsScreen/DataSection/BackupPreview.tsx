@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/src/components/text/AppText';
-import { getProgressOverview } from '@/src/features/backup/progressOverview';
+import { getProgressOverview } from '@/src/features/progress/progressOverview';
 import { useLearner } from '@/src/hooks/useLearner';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { describeGoal } from '@/src/screens/settings/SettingsScreen/describeGoal';

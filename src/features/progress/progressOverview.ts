@@ -1,8 +1,8 @@
-import { countries } from '@/src/data/countries';
-import { getOverallScore } from '@/src/features/progress/scores';
-import { getMasteryLevel } from '@/src/features/review/mastery';
 import type { Progress } from '@/src/types/progress';
 import type { Skill } from '@/src/types/review';
+
+import { countMasteryLevels, getMasteryLevels } from './masteryLevels';
+import { getOverallScore } from './scores';
 
 interface ProgressOverview {
   /** Countries with at least one answer, mastered ones included. */
@@ -17,10 +17,10 @@ export function getProgressOverview(
   { items, totals, streak }: Progress,
   unlockedSkills: readonly Skill[],
 ): ProgressOverview {
-  const levels = countries.map(({ id }) => getMasteryLevel(items, id, unlockedSkills));
+  const counts = countMasteryLevels(getMasteryLevels(items, unlockedSkills), { type: 'world' });
   return {
-    startedCount: levels.filter((level) => level !== 'new').length,
-    masteredCount: levels.filter((level) => level === 'mastered').length,
+    startedCount: counts.total - counts.new,
+    masteredCount: counts.mastered,
     answerCount: getOverallScore(totals).total,
     bestStreak: streak.bestStreak,
   };
