@@ -23,24 +23,27 @@ const PRODUCTS: Product[] = [
 
 type FakeBillingBehavior = (typeof FAKE_BILLING_BEHAVIORS)[number];
 
-type FakePurchase = {
+interface FakePurchase {
   id: string;
   productId: ProductId;
   expirationTimeMs: number;
   status: 'active' | 'pending' | 'restorable';
-};
+}
 
-type FakeBillingState = { behavior: FakeBillingBehavior; purchase: FakePurchase | null };
+interface FakeBillingState {
+  behavior: FakeBillingBehavior;
+  purchase: FakePurchase | null;
+}
 
 export interface FakeBilling extends Billing {
   /** JSON-serializable, so that the dev entry can display and persist it. */
   state: StoreApi<FakeBillingState>;
-  setBehavior(behavior: FakeBillingBehavior): void;
+  setBehavior: (behavior: FakeBillingBehavior) => void;
   /** `true` starts a yearly subscription outside the app; `false` refunds the purchase. */
-  setPro(isPro: boolean): void;
+  setPro: (isPro: boolean) => void;
   /** Adds a subscription that only `restore` reveals, as after a reinstall. */
-  addRestorablePurchase(): void;
-  approvePendingPurchase(): void;
+  addRestorablePurchase: () => void;
+  approvePendingPurchase: () => void;
 }
 
 /** A store whose subscriptions never renew: one expires when `clock` passes its first period. */
@@ -64,11 +67,8 @@ export function createFakeBilling(clock: Clock): FakeBilling {
 
   function addPurchase(productId: ProductId, status: FakePurchase['status']): void {
     const id = Math.random().toString(36).slice(2);
-    const expirationTimeMs = getNextRenewalDate(
-      productId,
-      clock.getNow(),
-      clock.getNow(),
-    ).getTime();
+    const now = clock.getNow();
+    const expirationTimeMs = getNextRenewalDate(productId, now, now).getTime();
     state.setState({ purchase: { id, productId, expirationTimeMs, status } });
   }
 

@@ -1,8 +1,8 @@
 import type { Network } from '@/src/services/network';
 
 export interface FakeNetwork extends Network {
-  disconnect(): void;
-  reconnect(): void;
+  disconnect: () => void;
+  reconnect: () => void;
 }
 
 export function createFakeNetwork(): FakeNetwork {

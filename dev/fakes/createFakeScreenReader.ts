@@ -6,7 +6,7 @@ interface FakeScreenReader extends ScreenReader {
   getFocusedView: () => View | null;
 }
 
-export function createFakeScreenReader(isEnabled: boolean = false): FakeScreenReader {
+export function createFakeScreenReader(isEnabled = false): FakeScreenReader {
   let focusedView: View | null = null;
 
   return {

@@ -3,12 +3,12 @@ import type { Entitlement, PurchaseProof } from '@/src/types/entitlement';
 
 /** The account server. Every promise rejects with an `AccountApiError`. */
 export interface AccountApi {
-  requestCode(email: string): Promise<void>;
-  verifyCode(email: string, code: string): Promise<AccountSession>;
-  signOut(token: string): Promise<void>;
-  getEntitlement(token: string): Promise<Entitlement>;
-  submitPurchase(token: string, proof: PurchaseProof): Promise<Entitlement>;
-  deleteAccount(token: string): Promise<void>;
+  requestCode: (email: string) => Promise<void>;
+  verifyCode: (email: string, code: string) => Promise<AccountSession>;
+  signOut: (token: string) => Promise<void>;
+  getEntitlement: (token: string) => Promise<Entitlement>;
+  submitPurchase: (token: string, proof: PurchaseProof) => Promise<Entitlement>;
+  deleteAccount: (token: string) => Promise<void>;
 }
 
 /** The server's error codes that the app handles individually. */

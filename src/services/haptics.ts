@@ -1,3 +1,3 @@
 export interface Haptics {
-  playAnswerFeedback(correct: boolean): void;
+  playAnswerFeedback: (correct: boolean) => void;
 }

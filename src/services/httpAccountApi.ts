@@ -24,12 +24,12 @@ const entitlementBodySchema = v.object({
   ),
 });
 
-type ApiRequest = {
+interface ApiRequest {
   method: 'GET' | 'POST' | 'DELETE';
   url: string;
   token?: string;
   data?: object;
-};
+}
 
 /** `AccountApi` over HTTP. With no `baseUrl`, the server is unavailable. */
 export function createHttpAccountApi(baseUrl: string | undefined, clock: Clock): AccountApi {

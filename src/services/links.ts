@@ -1,4 +1,4 @@
 export interface Links {
-  /** Calls `listener` with the URL that launched the app and each later one. Returns the unsubscribe function. */
+  /** Calls `listener` with the launch URL and each later one. Returns the unsubscribe function. */
   subscribe: (listener: (url: string) => void) => () => void;
 }

@@ -5,10 +5,10 @@ export interface Reminder {
 }
 
 export interface Reminders {
-  hasPermission(): Promise<boolean>;
+  hasPermission: () => Promise<boolean>;
   /** Shows the system prompt if it may still be shown, and returns whether permission is granted. */
-  requestPermission(): Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
   /** Cancels every scheduled reminder, then schedules `reminders`. */
-  replaceSchedule(reminders: Reminder[]): Promise<void>;
-  openSystemSettings(): Promise<void>;
+  replaceSchedule: (reminders: Reminder[]) => Promise<void>;
+  openSystemSettings: () => Promise<void>;
 }

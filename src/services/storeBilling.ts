@@ -14,7 +14,11 @@ import type { PurchaseProof } from '@/src/types/entitlement';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 
-type Subscription = { productId: ProductId; expiresAt: Date; proof: PurchaseProof };
+interface Subscription {
+  productId: ProductId;
+  expiresAt: Date;
+  proof: PurchaseProof;
+}
 
 /** `Billing` on the App Store or Google Play. With no `nativeModule`, the store is unreachable. */
 export function createStoreBilling(nativeModule: StoreBillingModule | null, clock: Clock): Billing {

@@ -5,7 +5,7 @@ import type { AccountSession } from '@/src/types/account';
  * does not, so the token and its account are one value: neither can outlive the other.
  */
 export interface TokenStore {
-  loadSession(): Promise<AccountSession | null>;
-  saveSession(session: AccountSession): Promise<void>;
-  deleteSession(): Promise<void>;
+  loadSession: () => Promise<AccountSession | null>;
+  saveSession: (session: AccountSession) => Promise<void>;
+  deleteSession: () => Promise<void>;
 }

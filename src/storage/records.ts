@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import type { CachedEntitlements } from '@/src/features/entitlement/validity';
 import { EMPTY_PROGRESS } from '@/src/features/progress/emptyProgress';
 import { DIAGNOSTIC_KINDS, type DiagnosticEntry } from '@/src/types/diagnostics';
+import type { CachedEntitlements } from '@/src/types/entitlement';
 import type { Plan } from '@/src/types/plan';
 import type { Progress } from '@/src/types/progress';
 import { THEME_PREFERENCES, type Settings } from '@/src/types/settings';

@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CachedEntitlements } from '@/src/features/entitlement/validity';
 import { entitlementRecord } from '@/src/storage/records';
 import type { RecordStorage } from '@/src/storage/recordStorage';
-import type { Entitlement } from '@/src/types/entitlement';
+import type { CachedEntitlements, Entitlement } from '@/src/types/entitlement';
 
 type EntitlementSource = keyof CachedEntitlements;
 

@@ -118,8 +118,9 @@ export function createQuizStore(
       checkDeadline: () => {
         const run = getActiveRun();
         const now = clock.getNow();
-        if (run && !isPaused(run.timer) && isRunFinished(run, now))
+        if (run && !isPaused(run.timer) && isRunFinished(run, now)) {
           saveRun(run, getProgress(), now);
+        }
       },
       leaveSession: () => saveProgress(abandonSession(getProgress(), clock.getNow())),
     };

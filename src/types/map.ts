@@ -36,7 +36,10 @@ export interface Outline {
   capitalPoint: Point;
 }
 
-/** `x` and `y` are the world map point at the center of the viewport. */
+/**
+ * `x` and `y` are the world map point at the center of the viewport. Reanimated's `AnimatableValue`
+ * accepts a type alias, but not an interface.
+ */
 export type Camera = {
   x: number;
   y: number;

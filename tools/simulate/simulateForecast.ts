@@ -27,8 +27,9 @@ export function createTimeline(
   return (dayIndex) => {
     while (states.length <= dayIndex) {
       let learner = states[states.length - 1];
-      for (const request of dailyRequests)
+      for (const request of dailyRequests) {
         learner = playSession(request, learner, generateResponse, random);
+      }
       states.push(advanceDay(learner));
     }
     return states[dayIndex];

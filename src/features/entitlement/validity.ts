@@ -1,14 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Entitlement } from '@/src/types/entitlement';
+import type { CachedEntitlements, Entitlement } from '@/src/types/entitlement';
 
 /** A renewal cannot be confirmed offline, so a cached entitlement outlives `expiresAt` by 3 days. */
 const GRACE_PERIOD_MS = 3 * millisecondsInDay;
-
-export interface CachedEntitlements {
-  store: Entitlement | null;
-  account: Entitlement | null;
-}
 
 export function hasProAccess({ store, account }: CachedEntitlements, now: Date): boolean {
   return isEntitlementValid(store, now) || isEntitlementValid(account, now);

@@ -27,11 +27,11 @@ function reprojectOutline(countryId: string): Outline {
   const { width, height } = getSize(worldBounds);
   const span = Math.max(width, height);
 
-  const project = createLocalProjection(
+  const projectLonLat = createLocalProjection(
     unprojectPoint(getCenter(worldBounds)),
     WORLD_PROJECTION.scale * OUTLINE_PRECISION,
   );
-  const reproject = (point: Point): Point => project(unprojectPoint(point));
+  const reprojectPoint = (point: Point): Point => projectLonLat(unprojectPoint(point));
   const landPaths = getLandPaths(
     expandBounds(worldBounds, span * SURROUNDING_RATIO),
     span / NOMINAL_HEIGHT_POINTS,
@@ -41,7 +41,7 @@ function reprojectOutline(countryId: string): Outline {
       const worldRing = parseRing(ringPath);
       const isOwn = land.countryId === countryId;
       const isMain = isOwn && worldRing.every((point) => containsPoint(worldBounds, point));
-      return { isOwn, isMain, points: worldRing.map(reproject) };
+      return { isOwn, isMain, points: worldRing.map(reprojectPoint) };
     }),
   );
 
@@ -58,7 +58,7 @@ function reprojectOutline(countryId: string): Outline {
     countryPath: createPath(rings.filter(({ isOwn }) => isOwn)),
     surroundingPath: createPath(rings.filter(({ isOwn }) => !isOwn)),
     mainBounds,
-    capitalPoint: project([capitalLon, capitalLat]),
+    capitalPoint: projectLonLat([capitalLon, capitalLat]),
   };
 }
 

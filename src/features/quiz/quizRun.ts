@@ -71,10 +71,7 @@ export function getCurrentQuestion(run: QuizRun): Question {
 }
 
 /** Counts planned questions only, so that a retry changes neither number. */
-export function getPosition(run: QuizRun): {
-  number: number;
-  total: number;
-} {
+export function getPosition(run: QuizRun): { number: number; total: number } {
   const { questions, questionIndex } = run;
   const earlierCount = countEarlierAnswers(run);
   const countTopics = (topics: Topic[]): number => new Set(topics.map(getItemId)).size;

@@ -1,10 +1,10 @@
+import { createDailyQuestions } from '@/src/features/daily/dailyQuiz';
+import { getDailyResult } from '@/src/features/daily/dailyResults';
 import { getSessionScore } from '@/src/features/progress/scores';
 import { getItemId } from '@/src/features/review/topics';
 import type { AchievementId, Progress, Score } from '@/src/types/progress';
 import type { Question, SessionRequest } from '@/src/types/quiz';
 import type { Session } from '@/src/types/session';
-import { createDailyQuestions } from '@/src/features/daily/dailyQuiz';
-import { getDailyResult } from '@/src/features/daily/dailyResults';
 
 import type { QuizRun } from './quizRun';
 import { getElapsedMs } from './stopwatch';

@@ -12,7 +12,7 @@ test('unprojectPoint recovers the coordinates of every capital', () => {
 });
 
 test('createLocalProjection draws a degree of longitude half as long at 60° N', () => {
-  const project = createLocalProjection([10, 60], 100_000);
+  const projectLonLat = createLocalProjection([10, 60], 100_000);
 
-  expect(project([11, 60]).x / project([10, 59]).y).toBeCloseTo(0.5);
+  expect(projectLonLat([11, 60]).x / projectLonLat([10, 59]).y).toBeCloseTo(0.5);
 });
