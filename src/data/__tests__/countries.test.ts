@@ -1,6 +1,7 @@
-import { countries, getCountry, isCountryId, regions } from '@/src/data/countries';
 import { normalizeName } from '@/src/features/atlas/normalizeName';
 import { CONTINENTS, type Country } from '@/src/types/country';
+
+import { countries, getCountry, isCountryId, regions } from '../countries';
 
 const findIds = (predicate: (country: Country) => boolean) =>
   countries.filter(predicate).map((country) => country.id);
@@ -74,6 +75,24 @@ describe('countries', () => {
 
     expect(findIds(revealsName)).toEqual([]);
   });
+
+  test('no capital note refers to the capital by a pronoun', () => {
+    expect(findIds(({ capitalNote }) => /^Its?\b|\bhere\b/.test(capitalNote ?? ''))).toEqual([]);
+  });
+
+  test.each([
+    ['VAT', ['ITA']],
+    ['MCO', ['FRA']],
+    ['LIE', ['AUT', 'CHE']],
+    ['XKX', ['ALB', 'MKD', 'MNE', 'SRB']],
+    ['SUR', ['BRA', 'FRA', 'GUY']],
+    ['SOM', ['DJI', 'ETH', 'KEN']],
+    ['MAR', ['DZA', 'ESP']],
+    ['BWA', ['NAM', 'ZAF', 'ZMB', 'ZWE']],
+    ['CYP', []],
+  ])('the neighbors of %s are %j', (countryId, expected) => {
+    expect(getCountry(countryId).neighborIds).toEqual(expected);
+  });
 });
 
 describe('regions', () => {
@@ -98,8 +117,4 @@ test.each([
   ['constructor', false],
 ])('isCountryId(%s) is %s', (id, expectedResult) => {
   expect(isCountryId(id)).toBe(expectedResult);
-});
-
-test('no capital note refers to the capital by a pronoun', () => {
-  expect(findIds(({ capitalNote }) => /^Its?\b|\bhere\b/.test(capitalNote ?? ''))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { dependencies } from '@/package.json';
-import { licenses } from '@/src/data/licenses';
+
+import { licenses } from '../licenses';
 
 const notices = licenses.flatMap((license) => license.notices);
 

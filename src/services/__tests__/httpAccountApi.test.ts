@@ -103,6 +103,15 @@ describe('successful responses', () => {
 
     expect(entitlement).toEqual({ ...ENTITLEMENT, lastCheckedAt: NOW.toISOString() });
   });
+
+  test('an expiresAt with an offset is converted to UTC', async () => {
+    const { api } = await startJsonServer(200, {
+      ...ENTITLEMENT,
+      expiresAt: '2028-01-08T13:00:00+01:00',
+    });
+
+    expect(await api.getEntitlement(SESSION.token)).toMatchObject(ENTITLEMENT);
+  });
 });
 
 describe('failures', () => {
@@ -125,15 +134,6 @@ describe('failures', () => {
     const { api } = await startJsonServer(429, { code: 'rate_limited' }, { 'Retry-After': '42' });
 
     await expect(api.requestCode(EMAIL)).rejects.toMatchObject({ retryAfterSeconds: 42 });
-  });
-
-  test('an expiresAt with an offset is converted to UTC', async () => {
-    const { api } = await startJsonServer(200, {
-      ...ENTITLEMENT,
-      expiresAt: '2028-01-08T13:00:00+01:00',
-    });
-
-    expect(await api.getEntitlement(SESSION.token)).toMatchObject(ENTITLEMENT);
   });
 
   test('an invalid expiresAt rejects as unavailable', async () => {

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { createFakePickedFile } from '@/dev/fakes/createFakeFiles';
-import { getBackupFileName, readBackup, serializeBackup } from '@/src/storage/backup';
 import sample from '@/test/fixtures/backup-v1.json';
 import { NOW } from '@/test/helpers/builders';
 import { flushWrites, launchStores } from '@/test/helpers/stores';
+
+import { getBackupFileName, readBackup, serializeBackup } from '../backup';
 
 const sampleText = JSON.stringify(sample);
 
@@ -83,7 +84,7 @@ describe('readBackup', () => {
     ['tab indentation', JSON.stringify(sample, null, '\t')],
     ['CRLF line endings', `${JSON.stringify(sample, null, 2)}\n`.replaceAll('\n', '\r\n')],
     ['reversed keys', JSON.stringify(sample, reverseKeys)],
-  ])('returns the same backup for a file with %s', async (_, text) => {
+  ])('returns the same backup for a file with %s', async (_title, text) => {
     expect(await readText(text)).toEqual(await readText(sampleText));
   });
 
@@ -129,7 +130,7 @@ describe('readBackup', () => {
     ['null', 'null'],
     ['an array', '[]'],
     ["another app's JSON", '{"version":1,"decks":[]}'],
-  ])('rejects %s as foreign', async (_, text) => {
+  ])('rejects %s as foreign', async (_title, text) => {
     await expect(readText(text)).rejects.toMatchObject({ reason: 'foreign' });
   });
 

@@ -1,8 +1,9 @@
 import { createFakePickedFile } from '@/dev/fakes/createFakeFiles';
-import { readBackup } from '@/src/storage/backup';
 import backupV1 from '@/test/fixtures/backup-v1.json';
 import storageV1 from '@/test/fixtures/storage-v1.json';
 import { launchStores } from '@/test/helpers/stores';
+
+import { readBackup } from '../backup';
 
 // The fixtures hold what version 1 wrote. If a test here fails, add a migration as described in
 // docs/storage.md, and leave the fixture as it is.

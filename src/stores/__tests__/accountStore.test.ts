@@ -57,14 +57,23 @@ describe('purchase submission', () => {
     expect(await getServerEntitlement(device)).toMatchObject({ productId: PRODUCT_ID });
   });
 
-  test("a 409 sets isPurchaseClaimed and keeps the store's entitlement", async () => {
-    const { getAccount, isPro, signIn } = await launchSubscribedDevice();
+  test('a 409 sets isPurchaseClaimed', async () => {
+    const { getAccount, signIn } = await launchSubscribedDevice();
     await signIn();
     await getAccount().signOut();
 
     await signIn('other@example.com');
 
     expect(getAccount().isPurchaseClaimed).toBe(true);
+  });
+
+  test("a 409 keeps the store's entitlement", async () => {
+    const { getAccount, isPro, signIn } = await launchSubscribedDevice();
+    await signIn();
+    await getAccount().signOut();
+
+    await signIn('other@example.com');
+
     expect(isPro()).toBe(true);
   });
 

@@ -15,7 +15,7 @@ async function recordSnapshots(app, action) {
   return app.storage.snapshots.slice(startIndex);
 }
 
-it('a kill at any write of a quiz keeps each saved answer exactly once', async () => {
+test('a kill at any write of a quiz keeps each saved answer exactly once', async () => {
   await fc.assert(
     fc.asyncProperty(fc.infiniteStream(fc.boolean()), async (results) => {
       const app = await launchStores();
@@ -56,7 +56,7 @@ it('a kill at any write of a quiz keeps each saved answer exactly once', async (
   );
 });
 
-it('a kill during a session marks it abandoned at the next launch', async () => {
+test('a kill during a session marks it abandoned at the next launch', async () => {
   const app = await launchStores();
   await app.playSession(COACHING, [true]);
   const relaunched = await launchStores(app.storage.values);
@@ -66,7 +66,7 @@ it('a kill during a session marks it abandoned at the next launch', async () => 
   });
 });
 
-it('a kill at any write of a reset completes the reset at the next launch', async () => {
+test('a kill at any write of a reset completes the reset at the next launch', async () => {
   const app = await launchStores();
   await app.playSession(COACHING);
   const snapshots = await recordSnapshots(app, app.stores.progress.getState().resetProgress);
@@ -92,7 +92,7 @@ describe('a kill at any write of an import', () => {
     );
   });
 
-  it('completes the import at the next launch', async () => {
+  test('completes the import at the next launch', async () => {
     expect.hasAssertions();
     for (const snapshot of snapshots) {
       const relaunched = await launchStores(snapshot);
@@ -101,7 +101,7 @@ describe('a kill at any write of an import', () => {
     }
   });
 
-  it('does not apply the import again over later answers', async () => {
+  test('does not apply the import again over later answers', async () => {
     expect.hasAssertions();
     for (const snapshot of snapshots) {
       const secondLaunch = await launchStores(snapshot);

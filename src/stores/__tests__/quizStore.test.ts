@@ -11,27 +11,27 @@ beforeEach(async () => {
 });
 
 describe('answering', () => {
-  it('records one answer for two responses to one question', () => {
+  test('records one answer for two responses to one question', () => {
     app.getQuiz().startSession(COACHING);
     app.submitAnswer(true);
     app.submitAnswer(false);
     expect(app.getProgress().activeSession.answers).toHaveLength(1);
   });
 
-  it('advances once for two calls of showNextQuestion', async () => {
+  test('advances once for two calls of showNextQuestion', async () => {
     await app.playSession(COACHING, [true]);
     app.getQuiz().showNextQuestion();
     expect(app.getQuiz().run.questionIndex).toBe(1);
   });
 
-  it('records the response time', () => {
+  test('records the response time', () => {
     app.getQuiz().startSession(COACHING);
     app.clock.advance({ seconds: 4 });
     app.submitAnswer(true);
     expect(app.getProgress().activeSession.answers[0].ms).toBe(4000);
   });
 
-  it('leaves a pause out of the time taken', async () => {
+  test('leaves a pause out of the time taken', async () => {
     app.getQuiz().startSession(COACHING);
     app.clock.advance({ seconds: 20 });
     app.getQuiz().pauseSession();
@@ -42,7 +42,7 @@ describe('answering', () => {
     expect(app.getQuiz().summary.durationMs).toBe(50_000);
   });
 
-  it('does not continue the streak when the session is left', async () => {
+  test('does not continue the streak when the session is left', async () => {
     await app.playSession(COACHING, [true]);
     app.getQuiz().leaveSession();
     expect(app.getProgress().streak.currentStreak).toBe(0);
@@ -50,22 +50,22 @@ describe('answering', () => {
 });
 
 describe('a missed question', () => {
-  it('returns after 3 others', async () => {
+  test('returns after 3 others', async () => {
     await app.playSession(COACHING, [false, true, true, true]);
     expect(app.getQuestion().countryId).toBe(app.getQuiz().run.questions[0].countryId);
   });
 
-  it('returns at most twice', async () => {
+  test('returns at most twice', async () => {
     await app.playSession(COACHING, [...repeatResult(true, 9), false, false, false]);
     expect(app.getQuiz().summary.session.answers).toHaveLength(12);
   });
 
-  it('counts once in the score', async () => {
+  test('counts once in the score', async () => {
     await app.playSession(COACHING, [false, ...repeatResult(true, 10)]);
     expect(app.getQuiz().summary).toMatchObject({ score: 9, total: 10 });
   });
 
-  it('does not change the totals in Review misses', async () => {
+  test('does not change the totals in Review misses', async () => {
     await app.playSession(COACHING, [false, ...repeatResult(true, 10)]);
     await app.playSession({ mode: 'misses', questions: app.getQuiz().summary.missedQuestions }, [
       true,
@@ -75,13 +75,13 @@ describe('a missed question', () => {
 });
 
 describe('coaching usage', () => {
-  it('is unchanged by a session without answers', () => {
+  test('is unchanged by a session without answers', () => {
     app.getQuiz().startSession(COACHING);
     app.getQuiz().leaveSession();
     expect(app.getProgress().coachingUsage).toBeNull();
   });
 
-  it('counts an interrupted session and its remainder as one', async () => {
+  test('counts an interrupted session and its remainder as one', async () => {
     await app.playSession(COACHING, repeatResult(true, 3));
     app.getQuiz().leaveSession();
     await app.playSession(COACHING, repeatResult(true, 7));
@@ -92,13 +92,13 @@ describe('coaching usage', () => {
     });
   });
 
-  it('keeps one question after a kill during the last retries', async () => {
+  test('keeps one question after a kill during the last retries', async () => {
     await app.playSession(COACHING, [...repeatResult(true, 9), false]);
     const relaunched = await launchStores(app.storage.values);
     expect(relaunched.getProgress().coachingUsage.remainingCount).toBe(1);
   });
 
-  it('offers no more remaining questions than an edited plan has', async () => {
+  test('offers no more remaining questions than an edited plan has', async () => {
     const { plan, savePlan } = app.stores.plan.getState();
     savePlan({ ...plan, dailyMinutes: 15 });
     await app.playSession(COACHING, [true]);
@@ -108,7 +108,7 @@ describe('coaching usage', () => {
     expect(app.getQuiz().run.questions).toHaveLength(10);
   });
 
-  it("does not count yesterday's remainder as today's session", async () => {
+  test("does not count yesterday's remainder as today's session", async () => {
     await app.playSession(COACHING, repeatResult(true, 8));
     app.getQuiz().leaveSession();
     app.getQuiz().startSession(COACHING);
@@ -117,7 +117,7 @@ describe('coaching usage', () => {
     expect(app.getProgress().coachingUsage.date).toBe('2027-01-08');
   });
 
-  it('keeps its date when the session continues past midnight', async () => {
+  test('keeps its date when the session continues past midnight', async () => {
     await app.playSession(COACHING, [true]);
     app.clock.advance({ days: 1 });
     await app.answerQuestions([true]);
@@ -126,33 +126,33 @@ describe('coaching usage', () => {
 });
 
 describe('the daily quiz', () => {
-  it('has no retries', async () => {
+  test('has no retries', async () => {
     await app.playSession(DAILY, repeatResult(false, 10));
     expect(app.getQuiz().summary).toMatchObject({ score: 0, total: 10 });
   });
 
-  it('continues at the first unanswered question after a relaunch', async () => {
+  test('continues at the first unanswered question after a relaunch', async () => {
     await app.playSession(DAILY, [true, false]);
     const relaunched = await launchStores(app.storage.values);
     relaunched.getQuiz().startSession(DAILY);
     expect(relaunched.getQuestion()).toEqual(createDailyQuestions('2027-01-08')[2]);
   });
 
-  it('scores both parts of an interrupted quiz', async () => {
+  test('scores both parts of an interrupted quiz', async () => {
     await app.playSession(DAILY, [true, false]);
     app.getQuiz().leaveSession();
     await app.playSession(DAILY, repeatResult(true, 8));
     expect(app.getQuiz().summary).toMatchObject({ score: 9, total: 10 });
   });
 
-  it('stores the result under the date on which it started', async () => {
+  test('stores the result under the date on which it started', async () => {
     await app.playSession(DAILY, [true]);
     app.clock.advance({ days: 1 });
     await app.answerQuestions(repeatResult(true, 9));
     expect(app.getProgress().dailyResults).toMatchObject([{ date: '2027-01-08', score: 10 }]);
   });
 
-  it('does not start twice on one date', async () => {
+  test('does not start twice on one date', async () => {
     await app.playSession(DAILY);
     expect(app.getQuiz().startSession(DAILY)).toBe(false);
   });

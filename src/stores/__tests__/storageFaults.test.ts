@@ -15,12 +15,12 @@ describe('with a full disk', () => {
     app.storage.isFull = true;
   });
 
-  it('a failed write is reported', async () => {
+  test('a failed write is reported', async () => {
     await app.answerQuestions([true]);
     expect(app.stores.saveStatus.getState().isFailing).toBe(true);
   });
 
-  it('a retry saves every answer once there is space', async () => {
+  test('a retry saves every answer once there is space', async () => {
     await app.answerQuestions([true, true]);
     app.storage.isFull = false;
     jest.advanceTimersByTime(RETRY_DELAY_MS);
@@ -29,7 +29,7 @@ describe('with a full disk', () => {
     expect(relaunched.getProgress().totals.coaching.total).toBe(3);
   });
 
-  it('a reset rejects and changes nothing', async () => {
+  test('a reset rejects and changes nothing', async () => {
     const progress = app.getProgress();
     await expect(app.stores.progress.getState().resetProgress()).rejects.toThrow('disk is full');
     expect(app.getProgress()).toBe(progress);
@@ -45,10 +45,10 @@ describe.each([
     'invalid',
   ],
   ['a newer version', '{"version":2,"data":[]}', 'newerVersion'],
-])('with %s in the progress record', (_, text, reason) => {
+])('with %s in the progress record', (_title, text, reason) => {
   const values = [...planValues, ['progress', text]];
 
-  it(`launch fails as ${reason}`, async () => {
+  test(`launch fails as ${reason}`, async () => {
     const { stores } = await launchStores(values);
     expect(stores.launch.getState()).toMatchObject({
       isReady: false,
@@ -56,13 +56,13 @@ describe.each([
     });
   });
 
-  it('launch writes nothing', async () => {
+  test('launch writes nothing', async () => {
     const { storage } = await launchStores(values);
     expect([...storage.values]).toEqual(values);
   });
 });
 
-it('launchWithoutRecord keeps a copy of the invalid value', async () => {
+test('launchWithoutRecord keeps a copy of the invalid value', async () => {
   const { stores, storage } = await launchStores([...planValues, ['progress', '{"ite']]);
   await stores.launch.getState().launchWithoutRecord();
   expect([...storage.values]).toContainEqual([
@@ -72,7 +72,7 @@ it('launchWithoutRecord keeps a copy of the invalid value', async () => {
 });
 
 describe('the history', () => {
-  it('skips an invalid chunk without overwriting it', async () => {
+  test('skips an invalid chunk without overwriting it', async () => {
     const app = await launchStores([...planValues, ['history/0', 'invalid']]);
     await app.playSession(COACHING);
     expect(Object.fromEntries(app.storage.values)).toMatchObject({
@@ -81,7 +81,7 @@ describe('the history', () => {
     });
   });
 
-  it('takes a session later if its chunk cannot be read', async () => {
+  test('takes a session later if its chunk cannot be read', async () => {
     const app = await launchStores();
     app.storage.isUnreadable = true;
     await app.playSession(COACHING);
@@ -90,7 +90,7 @@ describe('the history', () => {
     expect(app.getHistory()).toHaveLength(2);
   });
 
-  it('starts a new chunk after 200 rows', async () => {
+  test('starts a new chunk after 200 rows', async () => {
     const app = await launchStores();
     for (let index = 0; index < 20; index += 1) await app.playSession(COACHING);
     expect(JSON.parse(app.storage.values.get('history/1')).data).toHaveLength(1);

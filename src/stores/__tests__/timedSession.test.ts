@@ -15,30 +15,30 @@ function advanceSeconds(seconds) {
 }
 
 describe('a timed session', () => {
-  it('is still running at 59 s', () => {
+  test('is still running at 59 s', () => {
     advanceSeconds(59);
     expect(app.getQuiz().summary).toBeNull();
   });
 
-  it('ends at 60 s with the number of correct answers', async () => {
+  test('ends at 60 s with the number of correct answers', async () => {
     await app.answerQuestions([true, true]);
     advanceSeconds(60);
     expect(app.getQuiz().summary.score).toBe(2);
   });
 
-  it('ends when a penalty uses up the remaining time', () => {
+  test('ends when a penalty uses up the remaining time', () => {
     advanceSeconds(58);
     app.submitAnswer(false);
     expect(app.getQuiz().summary).toMatchObject({ score: 0, total: 1 });
   });
 
-  it('ignores an answer after the deadline', () => {
+  test('ignores an answer after the deadline', () => {
     app.clock.advance({ seconds: 61 });
     app.submitAnswer(true);
     expect(app.getQuiz().summary.total).toBe(0);
   });
 
-  it('loses no time while paused', () => {
+  test('loses no time while paused', () => {
     advanceSeconds(10);
     app.getQuiz().pauseSession();
     advanceSeconds(600);
@@ -46,14 +46,14 @@ describe('a timed session', () => {
     expect(getRemainingMs(app.getQuiz().run.timer, app.clock.getNow())).toBe(50_000);
   });
 
-  it('resumes with a new question', () => {
+  test('resumes with a new question', () => {
     const { countryId } = app.getQuestion();
     app.getQuiz().pauseSession();
     app.getQuiz().resumeSession();
     expect(app.getQuestion().countryId).not.toBe(countryId);
   });
 
-  it('keeps the best score of its scope after a lower one', async () => {
+  test('keeps the best score of its scope after a lower one', async () => {
     await app.answerQuestions([true, true]);
     advanceSeconds(60);
     await app.playSession(TIMED, [true]);

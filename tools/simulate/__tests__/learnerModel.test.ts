@@ -17,21 +17,21 @@ function createReviewedMemory(dayIndexes) {
 }
 
 describe('createMemory', () => {
-  it('never recalls an unseen topic', () => {
+  test('never recalls an unseen topic', () => {
     expect(createReviewedMemory([]).reviewTopic(TOPIC, 0)).toBe(false);
   });
 
-  it('recalls a known topic with 90% probability after a year', () => {
+  test('recalls a known topic with 90% probability after a year', () => {
     expect(createMemory([TOPIC], () => 0).getRecallProbability(TOPIC, 364)).toBeCloseTo(0.9);
   });
 
-  it('retains spaced reviews better than massed ones', () => {
+  test('retains spaced reviews better than massed ones', () => {
     const spaced = createReviewedMemory([0, 1, 4, 12]).getRecallProbability(TOPIC, 40);
     const massed = createReviewedMemory([12, 12, 12, 12]).getRecallProbability(TOPIC, 40);
     expect(spaced).toBeGreaterThan(massed);
   });
 
-  it('matches the retrievability of a ts-fsrs card with the same reviews', () => {
+  test('matches the retrievability of a ts-fsrs card with the same reviews', () => {
     const getDate = (dayIndex) => new Date(Date.UTC(2027, 0, 1 + dayIndex));
     const scheduler = fsrs();
     const card = [0, 1, 4].reduce(
@@ -47,7 +47,7 @@ describe('createMemory', () => {
 });
 
 describe('createGuessingGenerator', () => {
-  it('guesses right one time in four', () => {
+  test('guesses right one time in four', () => {
     const chosenIds = [0, 0.25, 0.5, 0.75].map(
       (value) =>
         createGuessingGenerator(createReviewedMemory([]), () => value)(QUESTION, 0).countryId,
@@ -55,7 +55,7 @@ describe('createGuessingGenerator', () => {
     expect(chosenIds.filter((countryId) => countryId === 'FRA')).toHaveLength(1);
   });
 
-  it('learns no more from a correct guess than from a miss', () => {
+  test('learns no more from a correct guess than from a miss', () => {
     const memory = createReviewedMemory([]);
     const expectedProbability = createReviewedMemory([0]).getRecallProbability(TOPIC, 7);
 
@@ -65,6 +65,6 @@ describe('createGuessingGenerator', () => {
   });
 });
 
-it('createSkippingGenerator skips a topic that it does not recall', () => {
+test('createSkippingGenerator skips a topic that it does not recall', () => {
   expect(createSkippingGenerator(createReviewedMemory([]))(QUESTION, 0)).toEqual({ type: 'skip' });
 });

@@ -14,7 +14,7 @@ import { createCoaching, createGuessingPlacement, createRandomDrill } from '../s
 const SCENARIO = { initialLearner: createNewLearner(AFRICA_IDS, ['flag']), knownShare: 0.4 };
 
 describe('countAnswersToTarget', () => {
-  it.each([createRandomDrill, createCoaching, createGuessingPlacement])(
+  test.each([createRandomDrill, createCoaching, createGuessingPlacement])(
     'returns the same count for the same seed with %p',
     (strategy) => {
       const expectedCount = countAnswersToTarget(SCENARIO, strategy, '1');
@@ -22,19 +22,19 @@ describe('countAnswersToTarget', () => {
     },
   );
 
-  it('returns another count for another seed', () => {
+  test('returns another count for another seed', () => {
     const firstCount = countAnswersToTarget(SCENARIO, createCoaching, '1');
     expect(countAnswersToTarget(SCENARIO, createCoaching, '2')).not.toBe(firstCount);
   });
 
-  it('counts placement answers', () => {
+  test('counts placement answers', () => {
     expect(countAnswersToTarget({ ...SCENARIO, knownShare: 1 }, createGuessingPlacement, '1')).toBe(
       20,
     );
   });
 });
 
-it('playSession leaves the same review items as the quiz store', async () => {
+test('playSession leaves the same review items as the quiz store', async () => {
   const isCorrect = ({ countryId, retryCount }) => retryCount > 0 || countryId < 'M';
   const generateResponse = (question) =>
     isCorrect(question) ? { type: 'country', countryId: question.countryId } : { type: 'skip' };
@@ -53,7 +53,7 @@ it('playSession leaves the same review items as the quiz store', async () => {
   expect(learner.progress.items).toEqual(app.getProgress().items);
 });
 
-it('the forecast is within 15% of a full coaching run at the prior accuracy', () => {
+test('the forecast is within 15% of a full coaching run at the prior accuracy', () => {
   const random = createSeededRandom('1');
   const initialLearner = createNewLearner(AFRICA_IDS, CAPITAL_SKILLS, 5);
   const scenario = { initialLearner, dailyRequests: [{ mode: 'coaching' }] };

@@ -1,12 +1,13 @@
 import { countries } from '@/src/data/countries';
-import { getStory } from '@/src/data/stories';
-import africa from '@/src/data/stories/africa.json';
-import asia from '@/src/data/stories/asia.json';
-import europe from '@/src/data/stories/europe.json';
-import northAmerica from '@/src/data/stories/north-america.json';
-import oceania from '@/src/data/stories/oceania.json';
-import southAmerica from '@/src/data/stories/south-america.json';
 import { CONTINENTS, type AtlasStory, type Continent } from '@/src/types/country';
+
+import { getStory } from '..';
+import africa from '../africa.json';
+import asia from '../asia.json';
+import europe from '../europe.json';
+import northAmerica from '../north-america.json';
+import oceania from '../oceania.json';
+import southAmerica from '../south-america.json';
 
 const BROCHURE_ADJECTIVE_PATTERN =
   /\b(beloved|breathtaking|bustling|charming|delicious|exotic|iconic|majestic|mouthwatering|must-see|picturesque|pristine|spectacular|stunning|unforgettable|vibrant)\b/i;
@@ -30,23 +31,23 @@ function countWords(text: string) {
 }
 
 describe('getStory', () => {
-  it('returns the matching story for every country', () => {
+  test('returns the matching story for every country', () => {
     const countryIds = countries.map((country) => country.id);
 
     expect(countryIds.map((countryId) => getStory(countryId).countryId)).toEqual(countryIds);
   });
 
-  it('throws an error that names an unknown countryId', () => {
+  test('throws an error that names an unknown countryId', () => {
     expect(() => getStory('ZZZ')).toThrow('ZZZ');
   });
 });
 
 describe('story files', () => {
-  it('contain 197 stories', () => {
+  test('contain 197 stories', () => {
     expect(stories).toHaveLength(197);
   });
 
-  it.each(CONTINENTS)('list the countries of %s in id order', (continent) => {
+  test.each(CONTINENTS)('list the countries of %s in id order', (continent) => {
     const expectedIds = countries
       .filter((country) => country.continent === continent)
       .map((country) => country.id)
@@ -55,25 +56,25 @@ describe('story files', () => {
     expect(storiesByContinent[continent].map((story) => story.countryId)).toEqual(expectedIds);
   });
 
-  it.each(['landmarks', 'food'] as const)('have 3 entries in every %s section', (section) => {
+  test.each(['landmarks', 'food'] as const)('have 3 entries in every %s section', (section) => {
     expect(stories.filter((story) => story[section].length !== 3)).toEqual([]);
   });
 
-  it('name every landmark and dish', () => {
+  test('name every landmark and dish', () => {
     expect(entries.filter((entry) => entry.name.trim() === '')).toEqual([]);
   });
 
-  it('have 60 to 100 words in every culture section', () => {
+  test('have 60 to 100 words in every culture section', () => {
     expect(cultureTexts.filter((text) => countWords(text) < 60 || countWords(text) > 100)).toEqual(
       [],
     );
   });
 
-  it('have 15 to 35 words in every blurb', () => {
+  test('have 15 to 35 words in every blurb', () => {
     expect(blurbs.filter((blurb) => countWords(blurb) < 15 || countWords(blurb) > 35)).toEqual([]);
   });
 
-  it('use no sentence twice', () => {
+  test('use no sentence twice', () => {
     const sentences = texts.flatMap((text) => text.split(/(?<=[.!?]"?)(?<!\bSt\.)\s+/));
 
     expect(sentences.filter((sentence, index) => sentences.indexOf(sentence) !== index)).toEqual(
@@ -81,7 +82,7 @@ describe('story files', () => {
     );
   });
 
-  it('use no brochure adjective', () => {
+  test('use no brochure adjective', () => {
     expect(texts.filter((text) => BROCHURE_ADJECTIVE_PATTERN.test(text))).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { isWithinDistance } from '@/src/features/atlas/editDistance';
+import { isWithinDistance } from '../editDistance';
 
 describe('isWithinDistance', () => {
   test.each([

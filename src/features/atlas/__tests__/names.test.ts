@@ -1,5 +1,6 @@
 import { getCountry } from '@/src/data/countries';
-import { getAreaInSentence, getNameInSentence } from '@/src/features/atlas/names';
+
+import { getAreaInSentence, getNameInSentence } from '../names';
 
 test.each([
   ['NLD', 'the Netherlands'],

@@ -1,4 +1,4 @@
-import { roundPopulation } from '@/src/features/atlas/population';
+import { roundPopulation } from '../population';
 
 test.each([
   [85_370, 85_000, 'person'],

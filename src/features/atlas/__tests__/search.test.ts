@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { countries } from '@/src/data/countries';
-import { searchCountries } from '@/src/features/atlas/search';
+
+import { searchCountries } from '../search';
 
 const searchIds = (query: string) => searchCountries(query).map((country) => country.id);
 
@@ -30,7 +31,7 @@ describe('searchCountries', () => {
     ['a former name of the capital', 'Nur-Sultan', 'KAZ'],
     ['an additional capital', 'cape town', 'ZAF'],
     ['a typo', 'Phillipines', 'PHL'],
-  ])('accepts %s', (_, query, expectedId) => {
+  ])('accepts %s', (_title, query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);
   });
 

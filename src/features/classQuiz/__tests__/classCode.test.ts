@@ -26,7 +26,7 @@ const quizzes = fc
 
 const digitLists = quizzes.map((quiz) => [...formatClassCode(quiz).replace('-', '')]);
 
-it('a class code has at most 10 characters', () => {
+test('a class code has at most 10 characters', () => {
   fc.assert(
     fc.property(quizzes, (quiz) => {
       expect(formatClassCode(quiz).length).toBeLessThanOrEqual(10);
@@ -34,14 +34,14 @@ it('a class code has at most 10 characters', () => {
   );
 });
 
-it.each([
+test.each([
   ['as shown', (code) => code],
   ['in lower case', (code) => code.toLowerCase()],
   ['with spaces', (code) => ` ${[...code.replace('-', '')].join('\u00a0')}\n`],
   ['with O for 0 and l for 1', (code) => code.replaceAll('0', 'O').replaceAll('1', 'l')],
   ['with an en dash', (code) => code.replace('-', '–')],
   ['inside an invitation', (code) => `Join my quiz: ${formatClassLink(code)}.`],
-])('a class code round-trips %s', (_, transform) => {
+])('a class code round-trips %s', (_title, transform) => {
   fc.assert(
     fc.property(quizzes, (quiz) => {
       expect(parseClassCode(transform(formatClassCode(quiz))).quiz).toEqual(quiz);
@@ -50,7 +50,7 @@ it.each([
 });
 
 describe('parseClassCode', () => {
-  it('refuses any single wrong digit', () => {
+  test('refuses any single wrong digit', () => {
     fc.assert(
       fc.property(
         digitLists,
@@ -65,7 +65,7 @@ describe('parseClassCode', () => {
     );
   });
 
-  it('refuses any swap of two digits', () => {
+  test('refuses any swap of two digits', () => {
     fc.assert(
       fc.property(digitLists, fc.nat(7), fc.nat(7), (digits, first, second) => {
         fc.pre(digits[first] !== digits[second]);
@@ -76,7 +76,7 @@ describe('parseClassCode', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['', 'incomplete'],
     ['ABCD-EFG', 'incomplete'],
     ['0000-0000', 'mistyped'],
@@ -86,7 +86,7 @@ describe('parseClassCode', () => {
   });
 });
 
-it('a code stands for the same area and questions in every app version', () => {
+test('a code stands for the same area and questions in every app version', () => {
   const rows = areas.map((scope) => {
     const quiz = { mode: 'capital', direction: 'both', questionCount: 20, scope, seed: 1234 };
     const [{ countryId, skill, choiceIds }] = createClassQuestions(quiz);

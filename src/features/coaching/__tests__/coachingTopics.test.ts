@@ -23,7 +23,7 @@ function selectCountryIds(options) {
 const countAfricanIds = (countryIds) => countryIds.filter((id) => AFRICA_IDS.includes(id)).length;
 
 describe('selectCoachingTopics', () => {
-  it('orders due items: requested first, then most overdue relative to the interval', () => {
+  test('orders due items: requested first, then most overdue relative to the interval', () => {
     const items = [
       createItem('ESP', { intervalDays: 22, daysAgo: 32 }),
       createItem('PRT', { intervalDays: 1, daysAgo: 3 }),
@@ -32,29 +32,29 @@ describe('selectCoachingTopics', () => {
     expect(selectCountryIds({ items }).slice(0, 3)).toEqual(['MLT', 'PRT', 'ESP']);
   });
 
-  it('introduces countries region by region, most populous first', () => {
+  test('introduces countries region by region, most populous first', () => {
     const plan = { targetCountryIds: ['BEL', 'BTN', 'DEU', 'IND'] };
     expect(selectCountryIds({ plan }).slice(0, 4)).toEqual(['IND', 'BTN', 'DEU', 'BEL']);
   });
 
-  it('fills with the least recently answered items once nothing is due or unseen', () => {
+  test('fills with the least recently answered items once nothing is due or unseen', () => {
     const items = EUROPE_IDS.map((id, index) =>
       createItem(id, { intervalDays: 200 - 2 * index, daysAgo: 50 - index }),
     );
     expect(selectCountryIds({ items })).toEqual(EUROPE_IDS.slice(0, 20));
   });
 
-  it('gives due items outside the plan a quarter of the session', () => {
+  test('gives due items outside the plan a quarter of the session', () => {
     const items = AFRICA_IDS.map((id) => createItem(id));
     expect(countAfricanIds(selectCountryIds({ items }))).toBe(5);
   });
 
-  it('does not limit requested items outside the plan', () => {
+  test('does not limit requested items outside the plan', () => {
     const items = AFRICA_IDS.slice(0, 8).map((id) => requestReview(createItem(id), NOW));
     expect(countAfricanIds(selectCountryIds({ items }))).toBe(8);
   });
 
-  it('does not limit due items outside a plan with nothing due or unseen', () => {
+  test('does not limit due items outside a plan with nothing due or unseen', () => {
     const items = [
       ...AFRICA_IDS.map((id) => createItem(id)),
       ...EUROPE_IDS.map((id) => createItem(id, { daysAgo: 0 })),
@@ -62,13 +62,13 @@ describe('selectCoachingTopics', () => {
     expect(countAfricanIds(selectCountryIds({ items }))).toBe(20);
   });
 
-  it('leaves out a due item of a locked skill', () => {
+  test('leaves out a due item of a locked skill', () => {
     expect(selectCountryIds({ items: [createItem('TUV', { skill: 'flag' })] })).not.toContain(
       'TUV',
     );
   });
 
-  it("fills a small plan from the plan's region, then its continent, then the world", () => {
+  test("fills a small plan from the plan's region, then its continent, then the world", () => {
     const countries = selectCountryIds({ plan: { targetCountryIds: ['FJI'] } }).map((id) =>
       getCountry(id),
     );
@@ -91,7 +91,7 @@ describe('for any plan and due items', () => {
     })
     .map(createLearner);
 
-  it('coaching has dailyMinutes × 2 distinct topics', () => {
+  test('coaching has dailyMinutes × 2 distinct topics', () => {
     fc.assert(
       fc.property(learners, (learner) => {
         const itemIds = new Set(selectCoachingTopics(learner).map(getItemId));
@@ -100,7 +100,7 @@ describe('for any plan and due items', () => {
     );
   });
 
-  it('coaching never asks about a country twice in a row', () => {
+  test('coaching never asks about a country twice in a row', () => {
     fc.assert(
       fc.property(learners, (learner) => {
         const countryIds = selectCoachingTopics(learner).map((topic) => topic.countryId);

@@ -14,37 +14,37 @@ const placeAnswers = (...answers) => applyPlacement(createProgress(), answers, N
 const knownAnswer = createAnswer('FRA', 'FRA');
 
 describe('applyPlacement', () => {
-  it('starts a correct answer within 5 s at a 6-day interval', () => {
+  test('starts a correct answer within 5 s at a 6-day interval', () => {
     expect(placeAnswers(knownAnswer)['FRA:flag'].intervalDays).toBe(6);
   });
 
-  it('lets one later review master a placed item', () => {
+  test('lets one later review master a placed item', () => {
     const item = placeAnswers(knownAnswer)['FRA:flag'];
     expect(isMastered(applyAnswer(item, true, addDays(NOW, 6)))).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a slow answer', [createAnswer('PER', 'PER', 5001)]],
     ['one wrong choice', [createAnswer('PER', 'CHL')]],
     ['several skips', [createAnswer('PER', ''), createAnswer('JPN', '')]],
-  ])('places only the known answer in a round with %s', (_, answers) => {
+  ])('places only the known answer in a round with %s', (_title, answers) => {
     expect(Object.keys(placeAnswers(knownAnswer, ...answers))).toEqual(['FRA:flag']);
   });
 
-  it('keeps a practice request that was made during the round', () => {
+  test('keeps a practice request that was made during the round', () => {
     const items = [requestReview(createReviewItem('FRA', 'flag', NOW), NOW)];
     const progress = applyPlacement(createProgress({ items }), [knownAnswer], NOW);
     expect(progress.items['FRA:flag'].isRequested).toBe(true);
   });
 
-  it('places nothing in a round with two wrong choices', () => {
+  test('places nothing in a round with two wrong choices', () => {
     expect(
       placeAnswers(knownAnswer, createAnswer('PER', 'CHL'), createAnswer('JPN', 'CHN')),
     ).toEqual({});
   });
 });
 
-it('selectPlacementTopics skips seen topics and those that placement has asked', () => {
+test('selectPlacementTopics skips seen topics and those that placement has asked', () => {
   const learner = createLearner({
     plan: { targetCountryIds: ['FRA', 'PER', 'JPN'] },
     unlockedSkills: ['countryToCapital'],

@@ -13,27 +13,27 @@ const dates = Array.from({ length: 1096 }, (_, index) =>
 const quizzes = dates.map(createDailyQuestions);
 
 describe('over three years, the daily quiz', () => {
-  it('has 10 questions', () => {
+  test('has 10 questions', () => {
     expect(new Set(quizzes.map((quiz) => quiz.length))).toEqual(new Set([10]));
   });
 
-  it('mixes all four skills', () => {
+  test('mixes all four skills', () => {
     const skillCounts = quizzes.map((quiz) => new Set(quiz.map(({ skill }) => skill)).size);
     expect(new Set(skillCounts)).toEqual(new Set([4]));
   });
 
-  it('repeats no country within 14 days', () => {
+  test('repeats no country within 14 days', () => {
     for (let index = 0; index < quizzes.length; index += 1) {
       const questions = quizzes.slice(index, index + 15).flat();
       expect(new Set(questions.map(({ countryId }) => countryId)).size).toBe(questions.length);
     }
   });
 
-  it('asks no capital that reveals its country', () => {
+  test('asks no capital that reveals its country', () => {
     expect(quizzes.flat().filter(isSelfRevealing)).toEqual([]);
   });
 
-  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Australia/Lord_Howe'])(
+  test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Australia/Lord_Howe'])(
     'is the same in %s',
     (timeZone) => {
       const script = `
@@ -49,13 +49,13 @@ describe('over three years, the daily quiz', () => {
   );
 });
 
-it('createDailyQuestions returns the same questions in every app version', () => {
+test('createDailyQuestions returns the same questions in every app version', () => {
   const rows = createDailyQuestions('2027-01-08').map(
     ({ countryId, skill, choiceIds }) => `${countryId} ${skill} ${choiceIds}`,
   );
   expect(rows).toMatchSnapshot();
 });
 
-it.each(['2027-02-30', '2027-1-8', ''])('createDailyQuestions rejects the date "%s"', (date) => {
+test.each(['2027-02-30', '2027-1-8', ''])('createDailyQuestions rejects the date "%s"', (date) => {
   expect(() => createDailyQuestions(date)).toThrow('date must be a calendar date');
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { appendEntry, formatLog } from '@/src/features/diagnostics/diagnosticLog';
+import { appendEntry, formatLog } from '../diagnosticLog';
 
 const LOGGED_AT = '2027-01-08T14:00:00.000Z';
 
@@ -38,7 +38,7 @@ describe('appendEntry', () => {
     ['a sign-in code', '042917'],
     ['a sign-in code with a space', '042 917'],
     ['a store receipt', 'eyJhbGciOiJFUzI1NiJ9.eyJpZCI6IjEifQ.c2lnbmF0dXJl'],
-  ])('redacts %s', (_, secret) => {
+  ])('redacts %s', (_title, secret) => {
     expect(getLoggedDetail(`Rejected ${secret} today`)).toBe('Rejected [redacted] today');
   });
 
@@ -51,7 +51,7 @@ describe('appendEntry', () => {
         .uint8Array({ minLength: 32, maxLength: 32 })
         .map((bytes) => Buffer.from(bytes).toString('base64url')),
     ],
-  ])('redacts any %s in any surrounding text', (_, secretArbitrary) => {
+  ])('redacts any %s in any surrounding text', (_title, secretArbitrary) => {
     fc.assert(
       fc.property(fc.string(), secretArbitrary, fc.string(), (prefix, secret, suffix) => {
         expect(getLoggedDetail(prefix + secret + suffix)).not.toContain(secret);

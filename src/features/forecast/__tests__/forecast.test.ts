@@ -35,31 +35,31 @@ function forecastTrip(daysLeft, items = []) {
 }
 
 describe('getForecast without a departure date', () => {
-  it('estimates fewer days with more dailyMinutes', () => {
+  test('estimates fewer days with more dailyMinutes', () => {
     expect(estimateDays({ plan: { dailyMinutes: 10 } })).toBeLessThan(estimateDays());
   });
 
-  it('estimates more days with a lower review accuracy', () => {
+  test('estimates more days with a lower review accuracy', () => {
     const [accurateDays, inaccurateDays] = [PASSED_REVIEWS, MISSED_REVIEWS].map((history) =>
       estimateDays({ items: createItems(AFRICA_IDS.slice(0, 5), history) }),
     );
     expect(inaccurateDays).toBeGreaterThan(accurateDays);
   });
 
-  it('estimates more days when items outside the plan share the sessions', () => {
+  test('estimates more days when items outside the plan share the sessions', () => {
     expect(estimateDays({ items: createItems(EUROPE_IDS) })).toBeGreaterThan(estimateDays());
   });
 
-  it("starts tomorrow once today's session is completed", () => {
+  test("starts tomorrow once today's session is completed", () => {
     expect(estimateDays({ coachingUsage: COMPLETED_USAGE })).toBe(estimateDays() + 1);
   });
 
-  it('ignores the items of locked skills', () => {
+  test('ignores the items of locked skills', () => {
     const items = createItems(AFRICA_IDS, { skill: 'flag', ...MISSED_REVIEWS });
     expect(estimateDays({ items })).toBe(estimateDays());
   });
 
-  it('ends on the due date of the last placed item', () => {
+  test('ends on the due date of the last placed item', () => {
     const [placedId, ...masteredIds] = AFRICA_IDS;
     const items = [
       createItem(placedId, { intervalDays: 6, daysAgo: 1 }),
@@ -68,46 +68,46 @@ describe('getForecast without a departure date', () => {
     expect(estimateDays({ items })).toBe(5);
   });
 
-  it('reports a plan whose items are all mastered', () => {
+  test('reports a plan whose items are all mastered', () => {
     const items = createItems(AFRICA_IDS, { intervalDays: 7 });
     expect(forecastAfrica({ items })).toEqual({ type: 'mastered' });
   });
 
-  it('gives no date when every review is missed', () => {
+  test('gives no date when every review is missed', () => {
     const items = createItems([...AFRICA_IDS, ...EUROPE_IDS], MISSED_REVIEWS);
     expect(getForecast(createLearner({ items }))).toEqual({ type: 'outOfRange' });
   });
 });
 
 describe('getForecast with a departure date', () => {
-  it('counts the calendar days left', () => {
+  test('counts the calendar days left', () => {
     expect(forecastTrip(90)).toMatchObject({ type: 'countdown', daysLeft: 90 });
   });
 
-  it('is on track when the plan ends the day before departure', () => {
+  test('is on track when the plan ends the day before departure', () => {
     expect(forecastTrip(estimateDays() + 1)).toMatchObject({ verdict: 'onTrack', dailyMinutes: 5 });
   });
 
-  it('suggests the smallest sufficient dailyMinutes when the plan ends later', () => {
+  test('suggests the smallest sufficient dailyMinutes when the plan ends later', () => {
     expect(forecastTrip(estimateDays())).toMatchObject({
       verdict: 'needsMoreMinutes',
       dailyMinutes: 10,
     });
   });
 
-  it('reports that no dailyMinutes option is sufficient', () => {
+  test('reports that no dailyMinutes option is sufficient', () => {
     expect(forecastTrip(3).verdict).toBe('tooSoon');
   });
 
-  it('is ready when the plan is mastered', () => {
+  test('is ready when the plan is mastered', () => {
     expect(forecastTrip(1, createItems(AFRICA_IDS, { intervalDays: 8 })).verdict).toBe('ready');
   });
 
-  it('reports the departure day', () => {
+  test('reports the departure day', () => {
     expect(forecastTrip(0)).toEqual({ type: 'departureDay' });
   });
 
-  it('ignores a departure date in the past', () => {
+  test('ignores a departure date in the past', () => {
     expect(forecastTrip(-1)).toEqual(forecastAfrica());
   });
 });
@@ -123,7 +123,7 @@ describe('for any items of a plan with one unseen topic', () => {
     )
     .map((schedules) => schedules.map((options, index) => createItem(AFRICA_IDS[index], options)));
 
-  it("the estimate is at least the scheduler's 1 + 3 days", () => {
+  test("the estimate is at least the scheduler's 1 + 3 days", () => {
     fc.assert(
       fc.property(itemLists, (items) => {
         expect(estimateDays({ items })).toBeGreaterThanOrEqual(4);
@@ -131,7 +131,7 @@ describe('for any items of a plan with one unseen topic', () => {
     );
   });
 
-  it('the estimate does not depend on the time of day', () => {
+  test('the estimate does not depend on the time of day', () => {
     fc.assert(
       fc.property(itemLists, fc.nat(23), (items, hours) => {
         expect(estimateDays({ items, now: setHours(NOW, hours) })).toBe(estimateDays({ items }));

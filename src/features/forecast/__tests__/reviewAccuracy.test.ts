@@ -14,26 +14,26 @@ function createAnsweredItem(results) {
 }
 
 describe('estimateReviewAccuracy', () => {
-  it('returns the prior without answers', () => {
+  test('returns the prior without answers', () => {
     expect(estimateReviewAccuracy([])).toBe(PRIOR_ACCURACY);
   });
 
-  it("ignores an item's first answer and its retries", () => {
+  test("ignores an item's first answer and its retries", () => {
     expect(estimateReviewAccuracy([createAnsweredItem([false, false, true])])).toBe(PRIOR_ACCURACY);
   });
 
-  it('counts a review with two wrong attempts as one miss', () => {
+  test('counts a review with two wrong attempts as one miss', () => {
     const expectedAccuracy = estimateReviewAccuracy([createAnsweredItem([true, false, true])]);
     expect(estimateReviewAccuracy([createAnsweredItem([true, false, false, true])])).toBe(
       expectedAccuracy,
     );
   });
 
-  it('stays near the prior after one missed review', () => {
+  test('stays near the prior after one missed review', () => {
     expect(estimateReviewAccuracy([createAnsweredItem([true, false, true])])).toBeCloseTo(0.83);
   });
 
-  it('converges to the true accuracy when histories are longer than recentResults', () => {
+  test('converges to the true accuracy when histories are longer than recentResults', () => {
     const random = createSeededRandom('reviews');
     const playReview = () => (random() < 0.6 ? [true] : [false, true]);
     const items = Array.from({ length: 400 }, () =>

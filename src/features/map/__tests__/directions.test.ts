@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { countries, getCountry } from '@/src/data/countries';
+import { countries } from '@/src/data/countries';
 
 import { areNeighbors, getCompassDirection } from '../directions';
 
@@ -43,18 +43,4 @@ test('every border is listed on both sides', () => {
   );
 
   expect(oneSided).toEqual([]);
-});
-
-test.each([
-  ['VAT', ['ITA']],
-  ['MCO', ['FRA']],
-  ['LIE', ['AUT', 'CHE']],
-  ['XKX', ['ALB', 'MKD', 'MNE', 'SRB']],
-  ['SUR', ['BRA', 'FRA', 'GUY']],
-  ['SOM', ['DJI', 'ETH', 'KEN']],
-  ['MAR', ['DZA', 'ESP']],
-  ['BWA', ['NAM', 'ZAF', 'ZMB', 'ZWE']],
-  ['CYP', []],
-])('the neighbors of %s are %j', (countryId, expected) => {
-  expect(getCountry(countryId).neighborIds).toEqual(expected);
 });

@@ -35,7 +35,7 @@ test.each([
   ['northern Cyprus', { x: 11167, y: 2926 }, 'CYP'],
   ['Crimea', { x: 11142, y: 2289 }, 'UKR'],
   ['Pristina', getCountry('XKX').capitalPoint, 'XKX'],
-])('findCountryAtPoint finds the country of %s', (_, point, expectedId) => {
+])('findCountryAtPoint finds the country of %s', (_title, point, expectedId) => {
   expect(findCountryAtPoint(point)).toBe(expectedId);
 });
 

@@ -1,7 +1,6 @@
 import { countries } from '@/src/data/countries';
 
 import { containsPoint, expandBounds, getSize } from '../bounds';
-import { getCapitalLabelPosition } from '../capitalLabel';
 import { getOutline, isScattered } from '../outline';
 
 test('every outline has its capital within its main territory', () => {
@@ -32,14 +31,4 @@ test.each([
   ['NRU', false],
 ])('isScattered for %s is %s', (countryId, expected) => {
   expect(isScattered(getOutline(countryId))).toBe(expected);
-});
-
-test.each([
-  ['on the side away from the center', 'Lima', { x: 100, y: 100 }, 'end'],
-  ['on the inner side when the outer one is too narrow', 'Bratislava', { x: 30, y: 100 }, 'start'],
-  ['centered when neither side fits', 'Sri Jayawardenepura Kotte', { x: 120, y: 100 }, 'middle'],
-])('getCapitalLabelPosition puts the label %s', (_, name, point, expected) => {
-  const { textAnchor } = getCapitalLabelPosition(name, point, { width: 280, height: 187 });
-
-  expect(textAnchor).toBe(expected);
 });

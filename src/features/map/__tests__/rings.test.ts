@@ -27,7 +27,7 @@ test.each([
   ['inside, level with a vertex', { x: 10, y: 10 }, true],
   ['outside, level with two vertices', { x: -5, y: 10 }, false],
   ['outside, level with the top vertex', { x: 0, y: 0 }, false],
-])('isInsideRings handles a point %s', (_, point, expected) => {
+])('isInsideRings handles a point %s', (_title, point, expected) => {
   const diamond = parseRing('M10 0l10 10-10 10-10-10z');
 
   expect(isInsideRings([diamond], point)).toBe(expected);

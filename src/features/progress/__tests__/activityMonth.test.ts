@@ -32,7 +32,7 @@ describe('getActivityMonth', () => {
     ['a leap February', new Date(2028, 1, 10), 29],
     ['the month in which daylight saving time starts', new Date(2027, 2, 1, 2, 30), 31],
     ['the month in which daylight saving time ends', new Date(2027, 10, 30, 23, 59), 30],
-  ])('has each date of %s once', (_, month, expectedCount) => {
+  ])('has each date of %s once', (_title, month, expectedCount) => {
     const dates = listDays({}, month).map((day) => Number(day.date.slice(-2)));
 
     expect(dates).toEqual(Array.from({ length: expectedCount }, (_, index) => index + 1));

@@ -1,6 +1,6 @@
 import { formatPercent } from '../scores';
 
-it.each([
+test.each([
   [0, 0, '0%'],
   [2, 3, '67%'],
   [199, 200, '99%'],

@@ -4,7 +4,7 @@ import { createSeededRandom } from '@/src/features/random/random';
 
 import { pickChoiceIds } from '../distractors';
 
-it.each([
+test.each([
   ['flag', 'TCD', ['TCD', 'ROU']],
   ['flag', 'MCO', ['IDN', 'MCO']],
   ['countryToCapital', 'PSE', ['ISR', 'PSE']],

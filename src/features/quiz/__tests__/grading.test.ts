@@ -1,6 +1,6 @@
 import { gradeResponse } from '../grading';
 
-it.each([
+test.each([
   ['Amman', 'JOR'],
   ['Jerusalem', null],
 ])('"%s" typed as the capital of Palestine sets chosenId to %s', (text, expectedId) => {

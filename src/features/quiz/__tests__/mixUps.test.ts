@@ -19,33 +19,33 @@ const confusion = createAttempt('SVN');
 const success = createAttempt('SVK');
 
 describe('updateMixUps', () => {
-  it('counts each confusion of a pair', () => {
+  test('counts each confusion of a pair', () => {
     expect(applyAttempts(confusion, confusion)).toEqual([
       { countryId: 'SVK', skill: 'flag', chosenId: 'SVN', count: 2, correctStreak: 0 },
     ]);
   });
 
-  it('records nothing for a skipped question', () => {
+  test('records nothing for a skipped question', () => {
     expect(applyAttempts(createAttempt(null))).toEqual([]);
   });
 
-  it('removes a mix-up after two correct answers in a row', () => {
+  test('removes a mix-up after two correct answers in a row', () => {
     expect(applyAttempts(confusion, success, success)).toEqual([]);
   });
 
-  it('restarts correctStreak after another confusion', () => {
+  test('restarts correctStreak after another confusion', () => {
     expect(applyAttempts(confusion, success, confusion, success)).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ['a retry', { retryCount: 1 }],
     ['a question without the confused country', { choiceIds: ['SVK', 'ESP', 'FRA', 'ITA'] }],
     ['another skill', { skill: 'map' }],
-  ])('does not count a correct answer to %s', (_, overrides) => {
+  ])('does not count a correct answer to %s', (_title, overrides) => {
     expect(applyAttempts(confusion, createAttempt('SVK', overrides))[0].correctStreak).toBe(0);
   });
 
-  it('keeps at most 200 mix-ups', () => {
+  test('keeps at most 200 mix-ups', () => {
     const attempts = countries.flatMap(({ id }) => [
       createAttempt(id),
       createAttempt(id, { skill: 'map' }),

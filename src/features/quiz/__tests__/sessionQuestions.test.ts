@@ -7,6 +7,7 @@ import { CONTINENTS } from '@/src/types/country';
 import { CAPITAL_DIRECTIONS } from '@/src/types/quiz';
 import { SKILLS } from '@/src/types/review';
 import { createItem, createLearner } from '@/test/helpers/builders';
+import { createMixUp } from '@/test/helpers/progressBuilders';
 
 import { getAreaCountryIds } from '../areas';
 import { createSessionQuestions } from '../sessionQuestions';
@@ -47,7 +48,7 @@ describe('for any mode, scope and seed', () => {
     .map(([overrides, seed]) => createQuestions(overrides, learner, seed));
   const questions = sessions.chain((session) => fc.constantFrom(...session));
 
-  it('a question has 4 distinct choices with one correct', () => {
+  test('a question has 4 distinct choices with one correct', () => {
     fc.assert(
       fc.property(questions, ({ countryId, choiceIds }) => {
         expect(new Set(choiceIds).size).toBe(4);
@@ -56,7 +57,7 @@ describe('for any mode, scope and seed', () => {
     );
   });
 
-  it('choices come from one continent', () => {
+  test('choices come from one continent', () => {
     fc.assert(
       fc.property(questions, ({ choiceIds }) => {
         expect(new Set(choiceIds.map((id) => getCountry(id).continent)).size).toBe(1);
@@ -64,7 +65,7 @@ describe('for any mode, scope and seed', () => {
     );
   });
 
-  it('a session asks about a country once', () => {
+  test('a session asks about a country once', () => {
     fc.assert(
       fc.property(sessions, (session) => {
         expect(new Set(getCountryIds(session)).size).toBe(session.length);
@@ -74,11 +75,11 @@ describe('for any mode, scope and seed', () => {
 });
 
 describe('a practice session', () => {
-  it('shrinks to the size of a small scope', () => {
+  test('shrinks to the size of a small scope', () => {
     expect(createQuestions({ scope: SOUTH_AMERICA, questionCount: 30 })).toHaveLength(12);
   });
 
-  it.each([
+  test.each([
     ['TCD', 'choice'],
     ['PER', 'typed'],
   ])('with typed answers asks the flag of %s in the format %s', (countryId, expectedFormat) => {
@@ -87,12 +88,12 @@ describe('a practice session', () => {
     expect(createQuestions(request, learner)[0].format).toBe(expectedFormat);
   });
 
-  it('prefers a due item to unseen ones', () => {
+  test('prefers a due item to unseen ones', () => {
     const learner = createLearner({ items: [createItem('TUV')] });
     expect(getCountryIds(createQuestions({}, learner))).toContain('TUV');
   });
 
-  it('leaves out the most recently answered items', () => {
+  test('leaves out the most recently answered items', () => {
     const countryIds = getAreaCountryIds(SOUTH_AMERICA);
     const items = countryIds
       .slice(0, 5)
@@ -101,11 +102,11 @@ describe('a practice session', () => {
     expect(getCountryIds(questions).sort()).toEqual(countryIds.slice(2));
   });
 
-  it.each([
+  test.each([
     ['offers a mix-up from the same continent', 'SVN', true],
     ['does not offer a mix-up from another continent', 'PER', false],
-  ])('%s as a distractor', (_, chosenId, expected) => {
-    const mixUps = [{ countryId: 'SVK', skill: 'flag', chosenId, count: 1, correctStreak: 0 }];
+  ])('%s as a distractor', (_title, chosenId, expected) => {
+    const mixUps = [createMixUp('SVK', chosenId, { skill: 'flag' })];
     const learner = createLearner({ plan: { targetCountryIds: ['SVK'] }, mixUps });
     const [question] = createQuestions({ mode: 'flag', scope: { type: 'plan' } }, learner);
     expect(question.choiceIds.includes(chosenId)).toBe(expected);
@@ -115,31 +116,25 @@ describe('a practice session', () => {
 describe('a drill', () => {
   const drill = { mode: 'drill', topics: listTopics(['SVK', 'SVN'], SKILLS) };
 
-  it('asks unlocked skills only', () => {
+  test('asks unlocked skills only', () => {
     const questions = createQuestions(drill, createLearner({ unlockedSkills: CAPITAL_SKILLS }));
     expect(new Set(questions.map((question) => question.skill))).toEqual(new Set(CAPITAL_SKILLS));
   });
 
-  it('offers both countries of a pair in every question', () => {
+  test('offers both countries of a pair in every question', () => {
     for (const { choiceIds } of createQuestions(drill)) {
       expect(choiceIds).toEqual(expect.arrayContaining(['SVK', 'SVN']));
     }
   });
 });
 
-it('the daily quiz ignores mix-ups', () => {
+test('the daily quiz ignores mix-ups', () => {
   const expected = createQuestions({ mode: 'daily' });
   const { countryId, skill } = expected[0];
   const continentIds = getAreaCountryIds({
     type: 'continent',
     name: getCountry(countryId).continent,
   });
-  const mixUps = continentIds.map((chosenId) => ({
-    countryId,
-    skill,
-    chosenId,
-    count: 1,
-    correctStreak: 0,
-  }));
+  const mixUps = continentIds.map((chosenId) => createMixUp(countryId, chosenId, { skill }));
   expect(createQuestions({ mode: 'daily' }, createLearner({ mixUps }), 'other')).toEqual(expected);
 });

@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 
 import { countries } from '@/src/data/countries';
-import {
-  findCorrectSpelling,
-  findCountryIdByAnswer,
-  gradeTypedAnswer,
-} from '@/src/features/quiz/typedAnswer';
+
+import { findCorrectSpelling, findCountryIdByAnswer, gradeTypedAnswer } from '../typedAnswer';
 
 const anyCountry = fc.constantFrom(...countries);
 

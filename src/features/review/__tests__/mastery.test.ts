@@ -9,7 +9,7 @@ const masteredCapitals = CAPITAL_SKILLS.map((skill) =>
   createItem('FRA', { skill, intervalDays: 7 }),
 );
 
-it.each([
+test.each([
   ['new', 'an unanswered item', [createReviewItem('FRA', 'flag', NOW)], SKILLS],
   ['started', 'an interval of 6 days', [createItem('FRA', { intervalDays: 6 })], SKILLS],
   ['learning', 'some unlocked skills mastered', masteredCapitals, SKILLS],

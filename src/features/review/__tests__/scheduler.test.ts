@@ -17,21 +17,21 @@ function answerWhenDue(results) {
 }
 
 describe('applyAnswer', () => {
-  it('grows intervalDays to 1, 3, 8, 22, 64 for an item that is never missed', () => {
+  test('grows intervalDays to 1, 3, 8, 22, 64 for an item that is never missed', () => {
     const intervals = answerWhenDue(Array(5).fill(true)).map((item) => item.intervalDays);
     expect(intervals).toEqual([1, 3, 8, 22, 64]);
   });
 
-  it('restarts intervalDays at 1 after a lapse', () => {
+  test('restarts intervalDays at 1 after a lapse', () => {
     const intervals = answerWhenDue([true, true, false, true]).map((item) => item.intervalDays);
     expect(intervals).toEqual([1, 3, 0, 1]);
   });
 
-  it('caps intervalDays at 365', () => {
+  test('caps intervalDays at 365', () => {
     expect(answerWhenDue(Array(20).fill(true)).at(-1).intervalDays).toBe(365);
   });
 
-  it('counts a wrong answer in full before the interval has elapsed', () => {
+  test('counts a wrong answer in full before the interval has elapsed', () => {
     const item = createItem('FRA', { intervalDays: 8, daysAgo: 0, ease: 2.5 });
     expect(applyAnswer(item, false, NOW)).toMatchObject({
       lapses: 1,
@@ -42,32 +42,32 @@ describe('applyAnswer', () => {
     });
   });
 
-  it('counts an early correct answer toward reps only', () => {
+  test('counts an early correct answer toward reps only', () => {
     const item = createItem('FRA', { intervalDays: 3, daysAgo: 2 });
     const { intervalDays, ease, dueAt } = item;
     expect(applyAnswer(item, true, NOW)).toMatchObject({ reps: 2, intervalDays, ease, dueAt });
   });
 
-  it('restores dueAt when a requested item is answered early', () => {
+  test('restores dueAt when a requested item is answered early', () => {
     const item = requestReview(createItem('FRA', { intervalDays: 8, daysAgo: 2 }), NOW);
     expect(applyAnswer(item, true, NOW).dueAt).toBe(addDays(NOW, 6).toISOString());
   });
 
-  it('grows the interval on the morning after a late-evening answer', () => {
+  test('grows the interval on the morning after a late-evening answer', () => {
     const item = applyAnswer(newItem, true, new Date(2027, 0, 8, 22, 30));
     expect(applyAnswer(item, true, new Date(2027, 0, 9, 8)).intervalDays).toBe(3);
   });
 
-  it('grows an interval of 0 after the clock has moved back a day', () => {
+  test('grows an interval of 0 after the clock has moved back a day', () => {
     expect(applyAnswer(newItem, true, addDays(NOW, -1)).intervalDays).toBe(1);
   });
 
-  it('keeps the last 5 results', () => {
+  test('keeps the last 5 results', () => {
     const results = [false, true, false, true, true, true];
     expect(answerWhenDue(results).at(-1).recentResults).toEqual(results.slice(1));
   });
 
-  it('keeps ease in 1.3–3.0 and dueAt valid for any answer sequence', () => {
+  test('keeps ease in 1.3–3.0 and dueAt valid for any answer sequence', () => {
     const step = fc.record({
       correct: fc.boolean(),
       minutes: fc.integer({ min: -3000, max: 1e6 }),
@@ -92,13 +92,13 @@ describe('isDue', () => {
   const learnedItem = applyAnswer(newItem, true, new Date(2027, 0, 8, 22, 30));
   const lapsedItem = applyAnswer(newItem, false, NOW);
 
-  it.each([
+  test.each([
     ['a learned item before midnight', learnedItem, new Date(2027, 0, 8, 23, 59), false],
     ['a learned item from midnight', learnedItem, new Date(2027, 0, 9), true],
     ['a lapsed item after 9 minutes', lapsedItem, addMinutes(NOW, 9), false],
     ['a lapsed item after 10 minutes', lapsedItem, addMinutes(NOW, 10), true],
     ['a requested item', requestReview(learnedItem, NOW), NOW, true],
-  ])('decides for %s', (_, item, now, expected) => {
+  ])('decides for %s', (_title, item, now, expected) => {
     expect(isDue(item, now)).toBe(expected);
   });
 });
@@ -106,11 +106,11 @@ describe('isDue', () => {
 describe('an item answered while the clock was a year ahead', () => {
   const item = applyAnswer(newItem, true, addDays(NOW, 365));
 
-  it('is due once the clock is corrected', () => {
+  test('is due once the clock is corrected', () => {
     expect(isDue(item, NOW)).toBe(true);
   });
 
-  it('restarts its interval at the next correct answer', () => {
+  test('restarts its interval at the next correct answer', () => {
     expect(applyAnswer(item, true, NOW).dueAt).toBe(addDays(NOW, 1).toISOString());
   });
 });

@@ -1,6 +1,7 @@
-import { createReviewItem, requestReview } from '@/src/features/review/scheduler';
-import { getSkillStatus } from '@/src/features/review/skillStatus';
 import { createItem, NOW } from '@/test/helpers/builders';
+
+import { createReviewItem, requestReview } from '../scheduler';
+import { getSkillStatus } from '../skillStatus';
 
 describe('getSkillStatus', () => {
   test('is new and unscheduled without an item', () => {

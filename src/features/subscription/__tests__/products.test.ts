@@ -43,7 +43,6 @@ describe('getNextRenewalDate', () => {
         expect(renewalDate.getTime()).toBeGreaterThan(now.getTime());
         expect(differenceInCalendarDays(renewalDate, now)).toBeLessThanOrEqual(31);
       }),
-      { seed: 1 },
     );
   });
 });

@@ -15,12 +15,12 @@ function drawCountryIds(pool, count, seed) {
   return asked.map((topic) => topic.countryId);
 }
 
-it('getTimedTopics leaves out capitals that reveal their country', () => {
+test('getTimedTopics leaves out capitals that reveal their country', () => {
   expect(getTimedTopics({ type: 'world' }, createLearner()).filter(isSelfRevealing)).toEqual([]);
 });
 
 describe('pickTimedTopic', () => {
-  it('asks every country before repeating one', () => {
+  test('asks every country before repeating one', () => {
     fc.assert(
       fc.property(fc.string(), (seed) => {
         expect(drawCountryIds(melanesiaPool, 4, seed).sort()).toEqual(['FJI', 'PNG', 'SLB', 'VUT']);
@@ -28,12 +28,12 @@ describe('pickTimedTopic', () => {
     );
   });
 
-  it('never asks about a country twice in a row', () => {
+  test('never asks about a country twice in a row', () => {
     const countryIds = drawCountryIds(melanesiaPool, 200, 'seed');
     expect(countryIds.filter((id, index) => id === countryIds[index + 1])).toEqual([]);
   });
 
-  it('does not run out with a pool of one country', () => {
+  test('does not run out with a pool of one country', () => {
     expect(drawCountryIds([{ countryId: 'FRA', skill: 'flag' }], 3, 'seed')).toEqual([
       'FRA',
       'FRA',
