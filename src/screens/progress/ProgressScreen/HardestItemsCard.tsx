@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AtlasLinkRow } from '@/src/components/atlas/AtlasLinkRow';
 import { Button } from '@/src/components/button/Button';
 import { Card } from '@/src/components/card/Card';
-import { CountryRow } from '@/src/components/list/CountryRow';
 import { AppText } from '@/src/components/text/AppText';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { getHardestItems } from '@/src/features/progress/hardestItems';
@@ -25,7 +25,7 @@ export const HardestItemsCard = memo(function HardestItemsCard({
     <Card style={styles.columnCard}>
       <SectionLabel>{t('progress.hardest.title')}</SectionLabel>
       {items.map(({ id, countryId, skill, lapses }) => (
-        <CountryRow
+        <AtlasLinkRow
           key={id}
           countryId={countryId}
           subtitle={t('progress.hardest.detail', {

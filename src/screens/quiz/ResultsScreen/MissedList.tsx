@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AtlasLinkRow } from '@/src/components/atlas/AtlasLinkRow';
 import { Card } from '@/src/components/card/Card';
-import { CountryRow } from '@/src/components/list/CountryRow';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { getCountry } from '@/src/data/countries';
 import type { Question } from '@/src/types/quiz';
@@ -18,7 +18,7 @@ export function MissedList({ questions }: { questions: Question[] }): ReactEleme
     <Card style={styles.missedList}>
       <SectionLabel>{t('results.missed', { count: countryIds.length })}</SectionLabel>
       {countryIds.map((countryId) => (
-        <CountryRow
+        <AtlasLinkRow
           key={countryId}
           countryId={countryId}
           subtitle={getCountry(countryId).capital}
