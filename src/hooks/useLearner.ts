@@ -5,17 +5,17 @@ import type { Learner } from '@/src/types/learner';
 
 import { useIsPro } from './useAccess';
 import { useNow } from './useNow';
+import { usePlan } from './usePlan';
 import { useProgress } from './useProgress';
-import { useStoreState } from './useStores';
 
 /** For the screens after onboarding, where a plan exists. */
 export function useLearner(): Learner {
-  const plan = useStoreState('plan', (state) => state.plan);
+  const plan = usePlan();
   const progress = useProgress();
   const unlockedSkills = getUnlockedSkills(useIsPro());
   const now = useNow();
-  return useMemo(() => {
-    if (!plan) throw new Error('useLearner requires a saved plan, received null');
-    return { plan, progress, unlockedSkills, now };
-  }, [plan, progress, unlockedSkills, now]);
+  return useMemo(
+    () => ({ plan, progress, unlockedSkills, now }),
+    [plan, progress, unlockedSkills, now],
+  );
 }

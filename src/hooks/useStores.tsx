@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import type { Services } from '@/src/services/services';
@@ -39,7 +39,7 @@ export function useStoreState<Name extends keyof StoreStates, Selected>(
 }
 
 function useDependencies(): Dependencies {
-  const dependencies = use(DependenciesContext);
+  const dependencies = useContext(DependenciesContext);
   if (!dependencies) throw new Error('useStores and useServices require a StoresProvider ancestor');
   return dependencies;
 }

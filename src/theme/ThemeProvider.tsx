@@ -1,12 +1,14 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
+import type { ThemePreference } from '@/src/types/settings';
+
 import { getTheme, type Theme } from './theme';
 
 const ThemeContext = createContext(getTheme({ isDark: false, highContrast: false }));
 
 interface ThemeProviderProps {
-  preference: 'system' | 'light' | 'dark';
+  preference: ThemePreference;
   highContrast: boolean;
   children: ReactNode;
 }

@@ -37,11 +37,8 @@ export function DepartureDateRow({ date, onChange }: DepartureDateRowProps): Rea
         icon="calendar-outline"
         title={t('plan.trip.departure')}
         subtitle={
-          departure?.toLocaleDateString(i18n.language, {
-            year: 'numeric',
-            month: 'long',
-            day: 'numeric',
-          }) ?? t('plan.trip.noDeparture')
+          departure?.toLocaleDateString(i18n.language, { dateStyle: 'long' }) ??
+          t('plan.trip.noDeparture')
         }
         onPress={() => setIsPickerOpen(true)}
       />

@@ -15,9 +15,7 @@ const TOPICS = ['facts', 'countries', 'boundaries', 'flags', 'stories'] as const
 export function AboutDataScreen({ navigation }: RootScreenProps<'AboutData'>): ReactElement {
   const { t, i18n } = useTranslation();
   const date = parseISO(FACTS_CHECKED_DATE).toLocaleDateString(i18n.language, {
-    year: 'numeric',
-    month: 'long',
-    day: 'numeric',
+    dateStyle: 'long',
   });
 
   return (

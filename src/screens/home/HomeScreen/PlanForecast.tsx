@@ -44,9 +44,5 @@ export function PlanForecast({ learner }: { learner: Learner }): ReactElement {
     }
   }
 
-  return (
-    <AppText variant="caption" color="textMuted">
-      {formatForecast()}
-    </AppText>
-  );
+  return <AppText variant="caption">{formatForecast()}</AppText>;
 }

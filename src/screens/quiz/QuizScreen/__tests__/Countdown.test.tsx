@@ -17,7 +17,7 @@ function Question({ run }) {
   return (
     <>
       <QuizBody run={run} showsMap={false} onRespond={() => {}} />
-      <QuizFooter run={run} showsMap={false} onRespond={() => {}} onContinue={() => {}} />
+      <QuizFooter run={run} onRespond={() => {}} onContinue={() => {}} />
     </>
   );
 }
