@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { regions } from '@/src/data/countries';
+import { findContinent } from '@/src/features/quiz/areas';
 import { defineStyles } from '@/src/theme/defineStyles';
-import { CONTINENTS, type Continent } from '@/src/types/country';
+import { CONTINENTS } from '@/src/types/country';
 import type { AreaScope } from '@/src/types/quiz';
 
 import { ChipGroup } from './ChipGroup';
@@ -54,11 +55,6 @@ export function AreaPicker({ value, onChange, horizontal = false }: AreaPickerPr
       )}
     </View>
   );
-}
-
-function findContinent(area: AreaScope): Continent | undefined {
-  if (area.type === 'region') return regions.find(({ name }) => name === area.name)?.continent;
-  return area.type === 'continent' ? area.name : undefined;
 }
 
 const useStyles = defineStyles(({ colors, spacing }) => ({

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { Columns } from '@/src/components/layout/Columns';
 import { MapQuestion } from '@/src/components/map/MapQuestion';
+import { getOpeningFrame } from '@/src/features/map/openingFrame';
 import { getCurrentFeedback, getCurrentQuestion, type QuizRun } from '@/src/features/quiz/quizRun';
-import { getCountry } from '@/src/data/countries';
 import { isPaused } from '@/src/features/timed/timer';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
-import type { LearnerResponse, Question, SessionRequest } from '@/src/types/quiz';
+import type { LearnerResponse } from '@/src/types/quiz';
 
 import { ChoiceList } from './answer/ChoiceList';
 import { SkipButton } from './answer/SkipButton';
@@ -50,7 +50,7 @@ export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElem
         </View>
         <MapQuestion
           targetId={question.countryId}
-          frame={getOpeningFrame(run.request, question)}
+          frame={getOpeningFrame(run.request, question.countryId)}
           chosenId={feedback?.chosenId}
           onAnswer={chooseCountry}
         />
@@ -74,11 +74,4 @@ export function QuizBody({ run, showsMap, onRespond }: QuizBodyProps): ReactElem
       right={<ChoiceList question={question} feedback={feedback} onChoose={chooseCountry} />}
     />
   );
-}
-
-function getOpeningFrame(request: SessionRequest, question: Question): string {
-  const options = request.mode === 'class' ? request.quiz : request;
-  const hasRegion = 'scope' in options && options.scope.type === 'region';
-  const { region, continent } = getCountry(question.countryId);
-  return hasRegion ? region : continent;
 }

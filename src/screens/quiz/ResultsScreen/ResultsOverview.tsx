@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Mascot } from '@/src/components/mascot/Mascot';
 import { StatTiles } from '@/src/components/stats/StatTiles';
 import { AppText } from '@/src/components/text/AppText';
-import { formatPercent, getRatio } from '@/src/features/progress/scores';
+import { formatPercent } from '@/src/features/progress/scores';
+import { getRating } from '@/src/features/quiz/rating';
 import type { SessionSummary } from '@/src/features/quiz/summary';
 import { getCurrentStreak } from '@/src/features/streak/streak';
 import { useLearner } from '@/src/hooks/useLearner';
@@ -15,15 +16,13 @@ import { HighlightCard } from './HighlightCard';
 import { ModeResult } from './ModeResult';
 import { useStyles } from './ResultsScreen-styles';
 
-const GOOD_ACCURACY = 0.7;
-
 export function ResultsOverview({ summary }: { summary: SessionSummary }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact, isTablet } = useScreenLayout();
   const { progress, now } = useLearner();
   const phoneMascotWidth = isCompact ? 104 : 148;
-  const rating = getRating(getRatio(summary));
+  const rating = getRating(summary);
 
   return (
     <>
@@ -54,11 +53,6 @@ export function ResultsOverview({ summary }: { summary: SessionSummary }): React
       ))}
     </>
   );
-}
-
-function getRating(accuracy: number): 'perfect' | 'good' | 'fair' {
-  if (accuracy === 1) return 'perfect';
-  return accuracy >= GOOD_ACCURACY ? 'good' : 'fair';
 }
 
 /** Formats as `m:ss`. */

@@ -6,7 +6,7 @@ import { Button } from '@/src/components/button/Button';
 import { Confetti } from '@/src/components/confetti/Confetti';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
-import { getRatio } from '@/src/features/progress/scores';
+import { getRating } from '@/src/features/quiz/rating';
 import { useOpenDestination } from '@/src/hooks/useOpenDestination';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { RootScreenProps } from '@/src/navigation/routes';
@@ -57,7 +57,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
           )}
         </View>
       </Screen>
-      {(newAchievementIds.length > 0 || getRatio(summary) === 1) && <Confetti />}
+      {(newAchievementIds.length > 0 || getRating(summary) === 'perfect') && <Confetti />}
     </>
   );
 }

@@ -1,0 +1,12 @@
+import { getOpeningFrame } from '@/src/features/map/openingFrame';
+
+const scope = { type: 'region', name: 'Melanesia' };
+
+test.each([
+  ['Oceania', { mode: 'coaching' }],
+  ['Oceania', { mode: 'map', scope: { type: 'world' } }],
+  ['Melanesia', { mode: 'map', scope }],
+  ['Melanesia', { mode: 'class', quiz: { mode: 'map', scope } }],
+])('getOpeningFrame returns %s for Fiji in the session %j', (expectedFrame, request) => {
+  expect(getOpeningFrame(request, 'FJI')).toBe(expectedFrame);
+});
