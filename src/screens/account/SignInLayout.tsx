@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ScreenHeader } from '@/src/components/header/ScreenHeader';
 import { Screen } from '@/src/components/layout/Screen';
 import { Mascot } from '@/src/components/mascot/Mascot';
 import { AppText } from '@/src/components/text/AppText';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
-import { spacing } from '@/src/theme/tokens';
+
+import { useStyles } from './SignInLayout-styles';
 
 interface SignInLayoutProps {
   title: string;
@@ -24,6 +25,7 @@ export function SignInLayout({
   submitButton,
   children,
 }: SignInLayoutProps): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { isCompact, isLargeText, isTablet } = useScreenLayout();
   // With little room the field comes first, so that it and its error stay above the keyboard.
@@ -56,8 +58,3 @@ export function SignInLayout({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
-  message: { alignSelf: 'stretch' },
-});

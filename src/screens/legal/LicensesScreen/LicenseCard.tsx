@@ -6,8 +6,9 @@ import { Card } from '@/src/components/card/Card';
 import { Icon } from '@/src/components/icon/Icon';
 import { ListRow } from '@/src/components/list/ListRow';
 import { AppText } from '@/src/components/text/AppText';
-import { defineStyles } from '@/src/theme/defineStyles';
 import type { License } from '@/src/types/license';
+
+import { useStyles } from './LicensesScreen-styles';
 
 export function LicenseCard({ license }: { license: License }): ReactElement {
   const { t } = useTranslation();
@@ -41,8 +42,3 @@ export function LicenseCard({ license }: { license: License }): ReactElement {
     </Card>
   );
 }
-
-const useStyles = defineStyles(({ colors, radius, spacing }) => ({
-  card: { paddingTop: spacing.xs },
-  text: { padding: spacing.md, borderRadius: radius.control, backgroundColor: colors.background },
-}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { ShareLogButton } from '@/src/components/diagnostics/ShareLogButton';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
@@ -8,12 +8,13 @@ import { ScreenHeader } from '@/src/components/header/ScreenHeader';
 import { Screen } from '@/src/components/layout/Screen';
 import { useStoreState } from '@/src/hooks/useStores';
 import type { RootScreenProps } from '@/src/navigation/routes';
-import { spacing } from '@/src/theme/tokens';
 
+import { useStyles } from './DiagnosticsScreen-styles';
 import { LogEntryCard } from './LogEntryCard';
 
 export function DiagnosticsScreen({ navigation }: RootScreenProps<'Diagnostics'>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const entries = useStoreState('diagnostics', (state) => state.entries) ?? [];
   const hasEntries = entries.length > 0;
 
@@ -41,7 +42,3 @@ export function DiagnosticsScreen({ navigation }: RootScreenProps<'Diagnostics'>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-});

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/src/components/card/Card';
 import { Icon } from '@/src/components/icon/Icon';
 import { AppText } from '@/src/components/text/AppText';
-import { spacing } from '@/src/theme/tokens';
 import type { DiagnosticEntry } from '@/src/types/diagnostics';
+
+import { useStyles } from './DiagnosticsScreen-styles';
 
 const KIND_ICONS = {
   event: { name: 'information-circle-outline', color: 'textMuted' },
@@ -15,6 +16,7 @@ const KIND_ICONS = {
 
 export function LogEntryCard({ entry }: { entry: DiagnosticEntry }): ReactElement {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const kind = t(`diagnostics.kinds.${entry.kind}`);
   const time = new Date(entry.loggedAt).toLocaleString(i18n.language, {
     dateStyle: 'medium',
@@ -32,8 +34,3 @@ export function LogEntryCard({ entry }: { entry: DiagnosticEntry }): ReactElemen
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1 },
-});

@@ -8,7 +8,8 @@ import { useLearner } from '@/src/hooks/useLearner';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { describeGoal } from '@/src/screens/settings/SettingsScreen/describeGoal';
 import type { Backup } from '@/src/storage/backup';
-import { defineStyles } from '@/src/theme/defineStyles';
+
+import { useStyles } from './DataSection-styles';
 
 const OVERVIEW_FIELDS = ['startedCount', 'masteredCount', 'answerCount', 'bestStreak'] as const;
 
@@ -78,15 +79,3 @@ function PreviewRow({ label, device, backup }: PreviewRowProps): ReactElement {
     </View>
   );
 }
-
-const useStyles = defineStyles(({ colors, radius, spacing }) => ({
-  table: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
-  },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 5 },
-  value: { flex: 3, minWidth: 64, textAlign: 'right' },
-}));
