@@ -16,7 +16,7 @@ export function PracticeButton({ country }: { country: Country }): ReactElement 
   const topics = listTopics([country.id], unlockedSkills);
   const isRequested = topics.every((topic) => findItem(progress.items, topic)?.isRequested);
 
-  function handlePress(): void {
+  function addToReviews(): void {
     requestPractice(topics);
     showToast(
       t('atlas.entry.practiceConfirmation', { name: getNameInSentence(country) }),
@@ -29,9 +29,9 @@ export function PracticeButton({ country }: { country: Country }): ReactElement 
       label={t('atlas.entry.practiceRequested')}
       variant="secondary"
       icon="checkmark-circle"
-      onPress={handlePress}
+      onPress={addToReviews}
     />
   ) : (
-    <Button label={t('atlas.entry.practice')} onPress={handlePress} />
+    <Button label={t('atlas.entry.practice')} onPress={addToReviews} />
   );
 }

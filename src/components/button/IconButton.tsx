@@ -12,7 +12,7 @@ interface IconButtonProps {
   /** Read by screen readers; not shown. */
   label: string;
   onPress: () => void;
-  /** Draws a surface behind the icon, for use on top of a map or picture. */
+  /** Draws a surface behind the icon, for use on top of a map or an image. */
   filled?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -17,7 +17,7 @@ const COLORS = ['primary', 'accent', 'error'] as const;
 const random = createSeededRandom('confetti');
 const PARTICLES = Array.from({ length: 36 }, (_, index) => ({
   color: COLORS[index % COLORS.length],
-  leftShare: random(),
+  leftRatio: random(),
   // In window heights: each particle starts above the window and ends below it.
   startY: -0.05 - random() * 0.7,
   endY: 1.05 + random() * 0.7,
@@ -50,10 +50,10 @@ interface ParticleProps {
 function Particle({ particle, progress }: ParticleProps): ReactElement {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const { color, leftShare, startY, endY, driftX, rotationDegrees } = particle;
+  const { color, leftRatio, startY, endY, driftX, rotationDegrees } = particle;
   const motionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: leftShare * width + driftX * progress.get() },
+      { translateX: leftRatio * width + driftX * progress.get() },
       { translateY: (startY + (endY - startY) * progress.get()) * height },
       { rotate: `${rotationDegrees * progress.get()}deg` },
     ],

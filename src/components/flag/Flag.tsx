@@ -16,14 +16,14 @@ interface FlagProps {
   width: number;
   height: number;
   /** Describes the design to screen readers; otherwise they skip the flag. */
-  labelled?: boolean;
+  labeled?: boolean;
 }
 
 export const Flag = memo(function Flag({
   countryId,
   width,
   height,
-  labelled = false,
+  labeled = false,
 }: FlagProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -44,9 +44,9 @@ export const Flag = memo(function Flag({
     <View
       style={[styles.box, { width, height }]}
       role="img"
-      accessible={labelled}
-      aria-hidden={!labelled}
-      aria-label={labelled ? flagDescription : undefined}
+      accessible={labeled}
+      aria-hidden={!labeled}
+      aria-label={labeled ? flagDescription : undefined}
     >
       <View style={[flagSize, !outline && styles.roundedCorners]}>
         {shapes ? (

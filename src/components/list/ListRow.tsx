@@ -11,7 +11,7 @@ interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Shown before the text, such as a flag. Large text takes its room. */
+  /** Shown before the text, such as a flag; hidden while `isLargeText` is set. */
   left?: ReactNode;
   /** The current value of a setting. */
   value?: string;

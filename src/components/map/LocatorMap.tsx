@@ -16,24 +16,24 @@ import { MapSurface } from './MapSurface';
 interface LocatorMapProps {
   /** One or two countries; the second has the accent color. */
   countryIds: readonly string[];
-  showNames?: boolean;
+  showsNames?: boolean;
 }
 
 /** Highlights countries within their region; not interactive. It fills its parent. */
-export function LocatorMap({ countryIds, showNames = false }: LocatorMapProps): ReactElement {
+export function LocatorMap({ countryIds, showsNames = false }: LocatorMapProps): ReactElement {
   const { t } = useTranslation();
   const { describePosition } = useMapText();
 
   function describeCountry(countryId: string): string {
     const position = describePosition(countryId);
     const { name } = getCountry(countryId);
-    return showNames ? t('map.locatorLabel', { name, position }) : position;
+    return showsNames ? t('map.locatorLabel', { name, position }) : position;
   }
 
   return (
     <MapSurface label={countryIds.map(describeCountry).join(' ')}>
       {(viewport) => (
-        <LocatorLayers countryIds={countryIds} showNames={showNames} viewport={viewport} />
+        <LocatorLayers countryIds={countryIds} showsNames={showsNames} viewport={viewport} />
       )}
     </MapSurface>
   );
@@ -41,7 +41,7 @@ export function LocatorMap({ countryIds, showNames = false }: LocatorMapProps): 
 
 function LocatorLayers({
   countryIds,
-  showNames,
+  showsNames,
   viewport,
 }: LocatorMapProps & { viewport: Size }): ReactElement {
   const { colors } = useTheme();
@@ -59,7 +59,7 @@ function LocatorLayers({
       <LandLayer camera={camera} size={viewport} fills={fills}>
         <LocatorMarkers camera={camera} viewport={viewport} fills={fills} />
       </LandLayer>
-      {showNames && (
+      {showsNames && (
         <MapLabels
           labels={countryIds.map((countryId) => ({ countryId }))}
           camera={labelCamera}

@@ -31,7 +31,7 @@ interface MapLabelProps extends LabelContext, CountryLabel {
 }
 
 const POINTER_SIZE = 10;
-const MAX_WIDTH_SHARE = 0.96;
+const MAX_WIDTH_RATIO = 0.96;
 const MAX_FONT_SCALE = 1.3;
 
 /** Names countries. The northernmost label is above its country and the rest below theirs. */
@@ -64,7 +64,7 @@ function MapLabel({
   const styles = useStyles();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const label = { anchor: getMainAnchor(countryId), size, isAbove, leftInset };
-  const maxWidth = (viewport.width - leftInset) * MAX_WIDTH_SHARE;
+  const maxWidth = (viewport.width - leftInset) * MAX_WIDTH_RATIO;
   const visibility = size.width === 0 && styles.unmeasured;
 
   const pointerStyle = useAnimatedStyle(() => {

@@ -60,7 +60,7 @@ export function MapQuestion({
     return () => clearTimeout(timeout);
   }, [hint]);
 
-  function handleTap(tap: MapTap): void {
+  function respondToTap(tap: MapTap): void {
     if (isAnswered) return;
     const outcome = resolveTap(tap, targetId);
     if (outcome.type === 'answer') {
@@ -80,7 +80,7 @@ export function MapQuestion({
         fills={fills}
         labels={labels}
         focusIds={labels.map(({ countryId }) => countryId)}
-        onTap={handleTap}
+        onTap={respondToTap}
       />
       {hint && !isAnswered && (
         <View role="alert" style={styles.hint}>

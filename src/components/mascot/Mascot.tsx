@@ -14,7 +14,7 @@ import { MascotFace, type MascotMood } from './MascotFace';
 
 const ASPECT_RATIO = 224 / 150;
 
-/** The peak of each mood's movement: a jump as a share of the height, and a tilt. */
+/** The peak of each mood's movement: a jump as a fraction of the height, and a tilt. */
 const REACTIONS: Record<MascotMood, { jumpRatio: number; tiltDegrees: number }> = {
   idle: { jumpRatio: 0, tiltDegrees: 0 },
   happy: { jumpRatio: 0.14, tiltDegrees: -3 },

@@ -5,7 +5,7 @@ import type { TextColorToken } from '@/src/theme/palettes';
 import { useTheme } from '@/src/theme/ThemeProvider';
 import type { TextVariant } from '@/src/theme/tokens';
 
-const DEFAULT_COLORS: Record<TextVariant, TextColorToken> = {
+const VARIANT_COLORS: Record<TextVariant, TextColorToken> = {
   title: 'textHeading',
   heading: 'textHeading',
   cardTitle: 'textHeading',
@@ -34,7 +34,7 @@ interface AppTextProps extends TextProps {
 
 export function AppText({
   variant = 'body',
-  color = DEFAULT_COLORS[variant],
+  color = VARIANT_COLORS[variant],
   align,
   style,
   ...textProps

@@ -6,8 +6,8 @@ import { countries } from '@/src/data/countries';
 import { getFlagArtwork, getFlagImage } from '@/src/data/flags';
 
 describe('Flag', () => {
-  test('describes its design to screen readers when labelled', () => {
-    render(<Flag countryId="JPN" width={90} height={60} labelled />);
+  test('describes its design to screen readers when labeled', () => {
+    render(<Flag countryId="JPN" width={90} height={60} labeled />);
 
     expect(screen.getByRole('img', { name: 'A red disk on white' })).toBeOnTheScreen();
   });

@@ -28,8 +28,8 @@ test('LocatorMap reveals the name neither in text nor to a screen reader', async
   expect(screen.getByRole('img')).not.toHaveAccessibleName(/Nepal/);
 });
 
-test('LocatorMap names both countries with showNames', async () => {
-  render(<LocatorMap countryIds={['SVK', 'SVN']} showNames />);
+test('LocatorMap names both countries with showsNames', async () => {
+  render(<LocatorMap countryIds={['SVK', 'SVN']} showsNames />);
   await layOutMap();
 
   expect(screen.getByText('Slovakia')).toBeOnTheScreen();

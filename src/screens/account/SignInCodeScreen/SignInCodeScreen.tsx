@@ -44,7 +44,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
     showToast(t('account.code.resent'));
   }, showError);
 
-  function handleChangeText(text: string): void {
+  function changeCode(text: string): void {
     const nextCode = extractCode(text);
     // Submitting an unchanged code again would use up one of its 5 attempts.
     if (nextCode === code) return;
@@ -72,7 +72,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
         hint={t('account.code.hint')}
         error={errorText}
         value={code}
-        onChangeText={handleChangeText}
+        onChangeText={changeCode}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

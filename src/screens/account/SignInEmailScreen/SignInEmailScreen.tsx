@@ -34,7 +34,7 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
     (error) => setErrorText(getSignInErrorText(error, t)),
   );
 
-  function handleChangeText(text: string): void {
+  function changeEmail(text: string): void {
     setEmailText(text);
     setErrorText(null);
   }
@@ -58,7 +58,7 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
         hint={t('account.email.hint')}
         error={errorText}
         value={emailText}
-        onChangeText={handleChangeText}
+        onChangeText={changeEmail}
         onSubmitEditing={submitAction.run}
         inputMode="email"
         autoComplete="email"

@@ -33,8 +33,8 @@ export function AtlasScreen(): ReactElement {
   const openDestination = useOpenDestination();
   const [selectedId, setSelectedId] = useState(DEFAULT_COUNTRY_ID);
   // Pro can expire while one of its entries is selected.
-  const isSelectionOpen = hasAccess({ type: 'atlasEntry', countryId: selectedId });
-  const country = getCountry(isSelectionOpen ? selectedId : DEFAULT_COUNTRY_ID);
+  const isSelectionUnlocked = hasAccess({ type: 'atlasEntry', countryId: selectedId });
+  const country = getCountry(isSelectionUnlocked ? selectedId : DEFAULT_COUNTRY_ID);
 
   const openEntry = useCallback(
     (countryId: string) => {

@@ -33,7 +33,7 @@ export function ComparisonCard({ countryId, color }: ComparisonCardProps): React
   return (
     <Card style={[styles.card, { borderColor: colors[color] }]}>
       <View style={styles.flag}>
-        <Flag countryId={countryId} labelled {...(isTablet ? TABLET_FLAG_SIZE : PHONE_FLAG_SIZE)} />
+        <Flag countryId={countryId} labeled {...(isTablet ? TABLET_FLAG_SIZE : PHONE_FLAG_SIZE)} />
       </View>
       <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} role="heading" align="center">
         {name}

@@ -52,7 +52,7 @@ export function MixUpScreen({ navigation, route }: RootScreenProps<'MixUp'>): Re
         <ComparisonCard countryId={countryIds[1]} color="accent" />
       </View>
       <View style={styles.map}>
-        <LocatorMap countryIds={countryIds} showNames />
+        <LocatorMap countryIds={countryIds} showsNames />
       </View>
       {pair && (
         <AppText variant="caption" align="center">

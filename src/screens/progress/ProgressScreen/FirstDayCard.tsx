@@ -27,7 +27,7 @@ export function FirstDayCard(): ReactElement {
 
   return (
     <Card style={styles.columnCard}>
-      <View style={[styles.row, styles.greeting]}>
+      <View style={[styles.row, styles.introduction]}>
         {!isLargeText && <Mascot mood="happy" width={isTablet ? 150 : 72} />}
         <View style={styles.rowFill}>
           <AppText variant="cardTitle" role="heading">

@@ -8,7 +8,7 @@ export const useStyles = defineStyles(({ colors, radius, size, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowFill: { flex: 1 },
   fullWidth: { width: '100%' },
-  greeting: { flexGrow: 1, paddingBottom: spacing.xs },
+  introduction: { flexGrow: 1, paddingBottom: spacing.xs },
   flagPair: { flexDirection: 'row', gap: spacing.xs },
 
   barRow: {

@@ -26,7 +26,7 @@ export function ResultsOverview({ summary }: { summary: SessionSummary }): React
 
   return (
     <>
-      <View style={styles.hero}>
+      <View style={styles.header}>
         <Mascot
           width={isTablet ? 220 : phoneMascotWidth}
           mood={rating === 'fair' ? 'idle' : 'happy'}

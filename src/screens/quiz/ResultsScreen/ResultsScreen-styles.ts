@@ -1,7 +1,7 @@
 import { defineStyles } from '@/src/theme/defineStyles';
 
 export const useStyles = defineStyles(({ spacing }) => ({
-  hero: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg },
+  header: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg },
   content: { gap: spacing.md },
   centered: { marginVertical: 'auto' },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -25,8 +25,8 @@ export function PracticeSetup({ mode }: { mode: PracticeMode }): ReactElement {
   });
   const [isTyped, setIsTyped] = useState(false);
   const skills = getPracticeSkills(mode, options.direction);
-  const weakCount = getScopeTopics({ type: 'weakSpots' }, skills, learner).length;
-  const [scope, setScope] = useScope(weakCount);
+  const weakSpotCount = getScopeTopics({ type: 'weakSpots' }, skills, learner).length;
+  const [scope, setScope] = useScope(weakSpotCount);
   const request = { ...options, scope, isTyped };
 
   return (
@@ -35,7 +35,12 @@ export function PracticeSetup({ mode }: { mode: PracticeMode }): ReactElement {
       startLabel={t('setup.start', { count: countPracticeQuestions(request, learner) })}
       scopeTopics={getScopeTopics(scope, skills, learner)}
       scopeField={
-        <ScopeField scope={scope} plan={learner.plan} weakCount={weakCount} onChange={setScope} />
+        <ScopeField
+          scope={scope}
+          plan={learner.plan}
+          weakSpotCount={weakSpotCount}
+          onChange={setScope}
+        />
       }
     >
       <PracticeFields value={options} onChange={setOptions} />

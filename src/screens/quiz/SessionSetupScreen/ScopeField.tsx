@@ -11,11 +11,16 @@ import type { Scope } from '@/src/types/quiz';
 interface ScopeFieldProps {
   scope: Scope;
   plan: Plan;
-  weakCount: number;
+  weakSpotCount: number;
   onChange: (scope: Scope) => void;
 }
 
-export function ScopeField({ scope, plan, weakCount, onChange }: ScopeFieldProps): ReactElement {
+export function ScopeField({
+  scope,
+  plan,
+  weakSpotCount,
+  onChange,
+}: ScopeFieldProps): ReactElement {
   const { t } = useTranslation();
   const area = scope.type === 'plan' || scope.type === 'weakSpots' ? null : scope;
 
@@ -42,12 +47,12 @@ export function ScopeField({ scope, plan, weakCount, onChange }: ScopeFieldProps
           icon="barbell"
           title={t('setup.scope.weakSpots')}
           subtitle={
-            weakCount === 0
+            weakSpotCount === 0
               ? t('setup.scope.noWeakSpots')
-              : t('setup.scope.weakSpotsHint', { count: weakCount })
+              : t('setup.scope.weakSpotsHint', { count: weakSpotCount })
           }
           selected={scope.type === 'weakSpots'}
-          disabled={weakCount === 0}
+          disabled={weakSpotCount === 0}
           onPress={() => onChange({ type: 'weakSpots' })}
         />
       </RadioGroup>

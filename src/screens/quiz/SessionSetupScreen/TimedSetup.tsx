@@ -21,8 +21,8 @@ export function TimedSetup(): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useScreenLayout();
   const learner = useLearner();
-  const weakCount = getTimedTopics({ type: 'weakSpots' }, learner).length;
-  const [scope, setScope] = useScope(weakCount);
+  const weakSpotCount = getTimedTopics({ type: 'weakSpots' }, learner).length;
+  const [scope, setScope] = useScope(weakSpotCount);
   const bestScore = learner.progress.timedBests[getScopeKey(scope)] ?? 0;
 
   return (
@@ -31,7 +31,12 @@ export function TimedSetup(): ReactElement {
       startLabel={t('setup.startTimed')}
       scopeTopics={getTimedTopics(scope, learner)}
       scopeField={
-        <ScopeField scope={scope} plan={learner.plan} weakCount={weakCount} onChange={setScope} />
+        <ScopeField
+          scope={scope}
+          plan={learner.plan}
+          weakSpotCount={weakSpotCount}
+          onChange={setScope}
+        />
       }
     >
       <Card style={styles.rulesCard}>

@@ -29,13 +29,13 @@ export function SubscriptionSection(): ReactElement {
   const logError = useStoreState('diagnostics', (state) => state.logError);
   const { activeOperation, restorePurchases } = useStoreState('subscription', (state) => state);
 
-  async function handleRestore(): Promise<void> {
+  async function restoreSubscription(): Promise<void> {
     const outcome = await restorePurchases();
     if (!outcome) return;
     showToast(t(`subscription.restoreOutcome.${outcome}`), outcome === 'failed' ? 'error' : 'info');
   }
 
-  async function handleManage(): Promise<void> {
+  async function openSubscriptionSettings(): Promise<void> {
     try {
       await Linking.openURL(MANAGE_SUBSCRIPTION_URL);
     } catch (error) {
@@ -52,7 +52,7 @@ export function SubscriptionSection(): ReactElement {
         title={t('subscription.restore')}
         disabled={activeOperation !== null}
         right={activeOperation === 'restore' && <ActivityIndicator color={colors.textMuted} />}
-        onPress={handleRestore}
+        onPress={restoreSubscription}
       />
       {/* Shown without Pro too: a paused or unpaid subscription is resumed in the store. */}
       <ListRow
@@ -60,7 +60,7 @@ export function SubscriptionSection(): ReactElement {
         icon="card-outline"
         title={t('subscription.settings.manage')}
         right={<Icon name="open-outline" size={18} />}
-        onPress={handleManage}
+        onPress={openSubscriptionSettings}
       />
     </SettingsSection>
   );

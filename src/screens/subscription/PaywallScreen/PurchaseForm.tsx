@@ -28,13 +28,13 @@ export function PurchaseForm(): ReactElement {
   const [notice, setNotice] = useState<string | null>(null);
   const selectedProduct = products.at(selectedIndex);
 
-  async function handleSubscribe({ productId }: Product): Promise<void> {
+  async function purchaseSubscription({ productId }: Product): Promise<void> {
     setNotice(null);
     const outcome = await purchaseProduct(productId);
     if (outcome && outcome !== 'purchased') setNotice(t(`subscription.purchaseOutcome.${outcome}`));
   }
 
-  async function handleRestore(): Promise<void> {
+  async function restoreSubscription(): Promise<void> {
     setNotice(null);
     const outcome = await restorePurchases();
     if (outcome && outcome !== 'restored') setNotice(t(`subscription.restoreOutcome.${outcome}`));
@@ -67,7 +67,7 @@ export function PurchaseForm(): ReactElement {
             label={t('subscription.subscribe')}
             loading={activeOperation === 'purchase'}
             disabled={activeOperation === 'restore'}
-            onPress={() => handleSubscribe(selectedProduct)}
+            onPress={() => purchaseSubscription(selectedProduct)}
           />
         )}
         <Button
@@ -75,7 +75,7 @@ export function PurchaseForm(): ReactElement {
           variant="secondary"
           loading={activeOperation === 'restore'}
           disabled={activeOperation === 'purchase'}
-          onPress={handleRestore}
+          onPress={restoreSubscription}
         />
         <View>
           {selectedProduct && (

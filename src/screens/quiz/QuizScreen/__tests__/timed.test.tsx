@@ -7,7 +7,7 @@ import { renderApp } from '@/test/helpers/renderApp';
 
 let app;
 
-async function passSeconds(seconds) {
+async function advanceSeconds(seconds) {
   app.services.clock.advance({ seconds });
   // The first wait lets the countdown tick; the second lets the screen act on it.
   await act(() => jest.advanceTimersByTimeAsync(100));
@@ -23,7 +23,7 @@ beforeEach(async () => {
 it('shows the next question by itself while the last feedback stays', async () => {
   const { country } = readQuestion();
   await answerCorrectly();
-  await passSeconds(1);
+  await advanceSeconds(1);
   expect(readQuestion().country).not.toBe(country);
   expect(screen.getByRole('button', { name: `${country.name} in the atlas` })).toBeOnTheScreen();
 });
@@ -34,17 +34,17 @@ it.each([
   ['in the atlas', () => pressButton(/in the atlas/), () => pressButton('Back')],
 ])('pauses with the question hidden %s', async (_, cover, uncover) => {
   await answerCorrectly();
-  await passSeconds(10);
+  await advanceSeconds(10);
   await cover();
   expect(getChoiceTexts()).toEqual([]);
-  await passSeconds(120);
+  await advanceSeconds(120);
   await uncover();
   expect(screen.getByLabelText('50 seconds left')).toBeOnTheScreen();
 });
 
 it('ends at 0 s with the score and the personal best', async () => {
   await answerCorrectly();
-  await passSeconds(60);
+  await advanceSeconds(60);
   expect(screen.getByText('1 right')).toBeOnTheScreen();
   expect(screen.getByText('Personal best: 12')).toBeOnTheScreen();
 });

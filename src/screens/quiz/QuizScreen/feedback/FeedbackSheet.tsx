@@ -28,7 +28,7 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
   const { title, detail, label } = useFeedbackText(feedback);
   const { question, chosenId, correct } = feedback;
   const comparedFlagId = question.skill === 'flag' && !correct ? chosenId : null;
-  const pictureWidth = isCompact ? 52 : 72;
+  const imageWidth = isCompact ? 52 : 72;
 
   return (
     <View
@@ -40,10 +40,10 @@ export function FeedbackSheet({ feedback, onContinue }: FeedbackSheetProps): Rea
         contentContainerStyle={styles.row}
       >
         {comparedFlagId && (
-          <Flag countryId={comparedFlagId} width={pictureWidth} height={pictureWidth} labelled />
+          <Flag countryId={comparedFlagId} width={imageWidth} height={imageWidth} labeled />
         )}
         {!comparedFlagId && !isShort && (
-          <Mascot width={pictureWidth} mood={correct ? 'happy' : 'surprised'} />
+          <Mascot width={imageWidth} mood={correct ? 'happy' : 'surprised'} />
         )}
         <View ref={focusRef} accessible aria-label={label} style={styles.fill}>
           <AppText

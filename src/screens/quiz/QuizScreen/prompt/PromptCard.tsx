@@ -39,8 +39,8 @@ export const PromptCard = memo(function PromptCard({
   // A map tap reaches this card only with a screen reader, as a choice between positions.
   const kind = format === 'mapTap' ? 'mapPosition' : skill;
   const instruction = t(`quiz.prompt.${kind}`);
-  const isPicture = kind === 'flag' || kind === 'map';
-  const flagHeight = isPicture ? layout.pictureHeight : layout.smallFlagHeight;
+  const isImage = kind === 'flag' || kind === 'map';
+  const flagHeight = isImage ? layout.imageHeight : layout.smallFlagHeight;
   const showsFlag = kind === 'flag' || (kind === 'countryToCapital' && !isShort);
 
   function getSubject(): string {
@@ -67,14 +67,14 @@ export const PromptCard = memo(function PromptCard({
           </View>
         )}
         {kind === 'map' && (
-          <View style={[styles.map, { minHeight: layout.pictureHeight }]}>
+          <View style={[styles.map, { minHeight: layout.imageHeight }]}>
             <LocatorMap countryIds={[countryId]} />
           </View>
         )}
         <AppText variant={isShort ? 'caption' : 'body'} color="textMuted" align="center">
           {instruction}
         </AppText>
-        {!isPicture && <PromptSubject>{subject}</PromptSubject>}
+        {!isImage && <PromptSubject>{subject}</PromptSubject>}
       </Card>
       {needsTeaching && <TeachingCard country={country} flagHeight={layout.smallFlagHeight} />}
     </>

@@ -31,7 +31,7 @@ export function TeachingCard({ country, flagHeight }: TeachingCardProps): ReactE
   return (
     <Card style={[styles.teachingCard, isTablet && isTwoColumn && styles.stackedTeachingCard]}>
       <View accessible style={styles.teachingFacts}>
-        <Flag countryId={country.id} width={flagHeight * 1.5} height={flagHeight} labelled />
+        <Flag countryId={country.id} width={flagHeight * 1.5} height={flagHeight} labeled />
         <AppText
           variant={isTablet ? 'heading' : phoneVariant}
           align="center"

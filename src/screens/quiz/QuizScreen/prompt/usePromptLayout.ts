@@ -7,16 +7,16 @@ interface PromptLayout {
   /** Leaves room for four choices and the feedback sheet. */
   minHeight: number;
   /** The height of a flag that is the question, and the least height of a map that is. */
-  pictureHeight: number;
+  imageHeight: number;
   /** The height of a flag above a country's name. */
   smallFlagHeight: number;
 }
 
-const SHORT_LAYOUT: PromptLayout = { minHeight: 128, pictureHeight: 84, smallFlagHeight: 32 };
-const COMPACT_LAYOUT: PromptLayout = { minHeight: 180, pictureHeight: 120, smallFlagHeight: 56 };
-const PHONE_LAYOUT: PromptLayout = { minHeight: 200, pictureHeight: 130, smallFlagHeight: 70 };
-const TABLET_PICTURE_HEIGHTS = { pictureHeight: 180, smallFlagHeight: 120 };
-const TABLET_HEIGHT_SHARES = { oneColumn: 0.35, twoColumns: 0.66 };
+const SHORT_LAYOUT: PromptLayout = { minHeight: 128, imageHeight: 84, smallFlagHeight: 32 };
+const COMPACT_LAYOUT: PromptLayout = { minHeight: 180, imageHeight: 120, smallFlagHeight: 56 };
+const PHONE_LAYOUT: PromptLayout = { minHeight: 200, imageHeight: 130, smallFlagHeight: 70 };
+const TABLET_IMAGE_HEIGHTS = { imageHeight: 180, smallFlagHeight: 120 };
+const TABLET_HEIGHT_RATIOS = { oneColumn: 0.35, twoColumns: 0.66 };
 const TABLET_MAX_HEIGHT = 560;
 
 export function usePromptLayout(format: QuestionFormat): PromptLayout {
@@ -27,9 +27,9 @@ export function usePromptLayout(format: QuestionFormat): PromptLayout {
   if (isShort) return hasKeyboard ? { ...SHORT_LAYOUT, minHeight: 0 } : SHORT_LAYOUT;
   if (isCompact) return COMPACT_LAYOUT;
   if (!isTablet || hasKeyboard) return PHONE_LAYOUT;
-  const heightShare = TABLET_HEIGHT_SHARES[isTwoColumn ? 'twoColumns' : 'oneColumn'];
+  const heightRatio = TABLET_HEIGHT_RATIOS[isTwoColumn ? 'twoColumns' : 'oneColumn'];
   return {
-    ...TABLET_PICTURE_HEIGHTS,
-    minHeight: Math.min(height * heightShare, TABLET_MAX_HEIGHT),
+    ...TABLET_IMAGE_HEIGHTS,
+    minHeight: Math.min(height * heightRatio, TABLET_MAX_HEIGHT),
   };
 }
