@@ -47,7 +47,7 @@ describe('an atlas entry', () => {
 
     await openAtlasEntry('Peru');
 
-    expect(screen.getByLabelText('Map: requires Pro')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Map: needs Pro')).toBeOnTheScreen();
   });
 });
 
@@ -89,7 +89,7 @@ describe('a neighbor link', () => {
     await renderApp();
     await openAtlasEntry('Peru');
 
-    await pressButton('Chile, requires Pro');
+    await pressButton('Chile, needs Pro');
 
     expect(screen.getByRole('heading', { name: 'Terrapin Pro' })).toBeOnTheScreen();
   });

@@ -89,11 +89,11 @@ describe('the atlas list', () => {
 });
 
 describe('a locked entry', () => {
-  test('is announced as requiring Pro', async () => {
+  test('is announced as needing Pro', async () => {
     await renderAtlas();
 
     expect(
-      screen.getByRole('button', { name: 'Albania, capital Tirana, requires Pro' }),
+      screen.getByRole('button', { name: 'Albania, capital Tirana, needs Pro' }),
     ).toBeOnTheScreen();
   });
 

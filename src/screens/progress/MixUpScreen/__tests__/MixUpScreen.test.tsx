@@ -102,7 +102,7 @@ test('a pair leaves the list after two drills without a miss', async () => {
   expect(screen.getByText(/^No mix-ups right now/)).toBeVisible();
 });
 
-test('says that the pair is sorted out on return from the drill that resolved it', async () => {
+test('says that the pair is cleared up on return from the drill that resolved it', async () => {
   await openMixUp({ progress: { mixUps: [createMixUp('SVK', 'SVN', { correctStreak: 1 })] } });
   await pressButton('Practice both');
   // A miss queues a retry, so the drill is still running after the resolving answer.
@@ -115,5 +115,5 @@ test('says that the pair is sorted out on return from the drill that resolved it
   await pressButton('Close');
   await pressButton('Leave');
 
-  expect(screen.getByText('Sorted out. Nice work!')).toBeVisible();
+  expect(screen.getByText('All cleared up. Nice work!')).toBeVisible();
 });
