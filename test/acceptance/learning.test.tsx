@@ -17,7 +17,7 @@ async function advanceToCountry(countryId) {
   while (readQuestion().country.id !== countryId) await answerQuestions([true]);
 }
 
-it('acceptance 1: onboarding with 10 minutes leads to a 20-question card and a streak of 0', async () => {
+test('acceptance 1: onboarding with 10 minutes leads to a 20-question card and a streak of 0', async () => {
   await renderApp({ plan: null });
   await pressButton('Next');
   await pressByRole('radio', /10 minutes/);
@@ -38,23 +38,23 @@ describe('acceptance 3: a wrong answer for France', () => {
     await answerWrongly();
   });
 
-  it('shows the correct answer', () => {
+  test('shows the correct answer', () => {
     expect(screen.getByText("It's Paris")).toBeOnTheScreen();
   });
 
-  it('brings France back later in the session', async () => {
+  test('brings France back later in the session', async () => {
     await pressButton('Continue');
     await advanceToCountry('FRA');
     expect(screen.getByRole('button', { name: 'Paris' })).toBeEnabled();
   });
 
-  it('sets lapses to 1', async () => {
+  test('sets lapses to 1', async () => {
     const { items } = await app.readRecord(progressRecord);
     expect(items['FRA:countryToCapital'].lapses).toBe(1);
   });
 });
 
-it('acceptance 4: a first correct answer sets dueAt 1 day ahead', async () => {
+test('acceptance 4: a first correct answer sets dueAt 1 day ahead', async () => {
   const { readRecord } = await renderApp();
   await pressButton('Start');
   await answerCorrectly();
@@ -63,7 +63,7 @@ it('acceptance 4: a first correct answer sets dueAt 1 day ahead', async () => {
   expect(Object.values(items)).toMatchObject([{ dueAt: addDays(NOW, 1).toISOString() }]);
 });
 
-it('acceptance 5: a wrong answer in timed mode costs 3 s extra', async () => {
+test('acceptance 5: a wrong answer in timed mode costs 3 s extra', async () => {
   const { services } = await renderApp({ isPro: true });
   await pressButton(/Timed/);
   await pressButton('Start the clock');
@@ -74,7 +74,7 @@ it('acceptance 5: a wrong answer in timed mode costs 3 s extra', async () => {
   expect(screen.getByText('−3 s')).toBeOnTheScreen();
 });
 
-it('acceptance 6: the daily card shows the stored score instead of a new quiz', async () => {
+test('acceptance 6: the daily card shows the stored score instead of a new quiz', async () => {
   const { relaunchApp } = await renderApp();
   await pressButton(/Daily quiz/);
   await answerQuestions([false]);
@@ -86,7 +86,7 @@ it('acceptance 6: the daily card shows the stored score instead of a new quiz', 
   expect(screen.queryByTestId('prompt')).toBeNull();
 });
 
-it("acceptance 7: a completed session extends yesterday's streak of 4 to 5", async () => {
+test("acceptance 7: a completed session extends yesterday's streak of 4 to 5", async () => {
   const streak = { currentStreak: 4, bestStreak: 4, lastActiveDate: '2027-01-07' };
   await renderApp({ plan: { dailyMinutes: 5 }, progress: { streak } });
   await pressButton('Start');
@@ -96,7 +96,7 @@ it("acceptance 7: a completed session extends yesterday's streak of 4 to 5", asy
   expect(screen.getByLabelText('5-day streak')).toBeOnTheScreen();
 });
 
-it('acceptance 8: Weak spots is disabled with a hint before any answer', async () => {
+test('acceptance 8: Weak spots is disabled with a hint before any answer', async () => {
   await renderApp();
   await pressButton(/Capitals/);
 

@@ -40,7 +40,7 @@ async function readProgressShade(countryId: string) {
   return getDrawnFill(countryId);
 }
 
-it('acceptance 12: a tap inside Brazil after a pan and a pinch is correct', async () => {
+test('acceptance 12: a tap inside Brazil after a pan and a pinch is correct', async () => {
   await renderBrazilLearner();
   await startMapSession();
   const { x, y } = getScreenPoint('BRA');
@@ -53,7 +53,7 @@ it('acceptance 12: a tap inside Brazil after a pan and a pinch is correct', asyn
   expect(screen.getByText('Nice!')).toBeOnTheScreen();
 });
 
-it("acceptance 12: the Progress map's shade of Brazil changes after mastery", async () => {
+test("acceptance 12: the Progress map's shade of Brazil changes after mastery", async () => {
   await renderBrazilLearner();
   expect(await readProgressShade('BRA')).toBe(palettes.light.masteryLearning);
 

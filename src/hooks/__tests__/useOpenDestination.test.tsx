@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '@/test/helpers/interactions';
 import { renderApp } from '@/test/helpers/renderApp';
 
-it('a double tap on Start abandons no session', async () => {
+test('a double tap on Start abandons no session', async () => {
   const { services } = await renderApp();
   const button = screen.getByRole('button', { name: 'Start' });
 
@@ -15,7 +15,7 @@ it('a double tap on Start abandons no session', async () => {
   expect(services.keyValueStorage.values.has('history/0')).toBe(false);
 });
 
-it('Pro that expired since the last render is not announced as unlocked', async () => {
+test('Pro that expired since the last render is not announced as unlocked', async () => {
   const { services } = await renderApp({ isPro: true });
   services.clock.advance({ years: 2 });
 

@@ -1,9 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { Flag } from '@/src/components/flag/Flag';
 import { countries } from '@/src/data/countries';
 import { getFlagArtwork, getFlagImage } from '@/src/data/flags';
+
+import { Flag } from '../Flag';
 
 describe('Flag', () => {
   test('describes its design to screen readers when labeled', () => {

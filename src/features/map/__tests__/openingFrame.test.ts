@@ -1,4 +1,4 @@
-import { getOpeningFrame } from '@/src/features/map/openingFrame';
+import { getOpeningFrame } from '../openingFrame';
 
 const scope = { type: 'region', name: 'Melanesia' };
 

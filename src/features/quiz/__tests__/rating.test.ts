@@ -1,4 +1,4 @@
-import { getRating } from '@/src/features/quiz/rating';
+import { getRating } from '../rating';
 
 test.each([
   [10, 10, 'perfect'],

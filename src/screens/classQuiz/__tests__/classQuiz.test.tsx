@@ -27,7 +27,7 @@ async function openCreateScreen() {
   await pressButton(/Make a quiz/);
 }
 
-it("a student who enters a shared code gets the teacher's question", async () => {
+test("a student who enters a shared code gets the teacher's question", async () => {
   const { services } = await renderApp();
   await openCreateScreen();
   await pressButton('Share code');
@@ -41,7 +41,7 @@ it("a student who enters a shared code gets the teacher's question", async () =>
   expect([readQuestion(), getChoiceTexts()]).toEqual(expected);
 });
 
-it('a student can share the score', async () => {
+test('a student can share the score', async () => {
   const { services } = await renderApp();
   await joinQuiz(code);
   await answerQuestions([true, false, true, true]);
@@ -51,20 +51,20 @@ it('a student can share the score', async () => {
   ]);
 });
 
-it('a mistyped code is refused', async () => {
+test('a mistyped code is refused', async () => {
   await renderApp();
   await joinQuiz(`X${code.slice(1)}`);
   expect(screen.getByRole('alert')).toHaveTextContent(/doesn't look right/);
 });
 
-it('a subscriber is told before sharing a mode that needs Pro', async () => {
+test('a subscriber is told before sharing a mode that needs Pro', async () => {
   await renderApp({ isPro: true });
   await openCreateScreen();
   await pressByRole('radio', 'Flags');
   expect(screen.getByText(/Everyone who takes this quiz needs Terrapin Pro/)).toBeOnTheScreen();
 });
 
-it('a link to a flag quiz leads a free learner to the Paywall', async () => {
+test('a link to a flag quiz leads a free learner to the Paywall', async () => {
   const { services } = await renderApp();
   await act(async () =>
     services.links.emitUrl(formatClassLink(formatClassCode({ ...quiz, mode: 'flag' }))),
@@ -73,7 +73,7 @@ it('a link to a flag quiz leads a free learner to the Paywall', async () => {
   expect(screen.getByRole('heading', { name: 'Terrapin Pro' })).toBeOnTheScreen();
 });
 
-it('a link that arrives before onboarding opens after it', async () => {
+test('a link that arrives before onboarding opens after it', async () => {
   const { services } = await renderApp({ plan: null });
   await act(async () => services.links.emitUrl(formatClassLink(code)));
   for (const name of ['Next', 'Next', 'Not now']) await pressButton(name);
@@ -88,13 +88,13 @@ describe('a link that arrives during a quiz', () => {
     await act(async () => services.links.emitUrl(formatClassLink(code)));
   });
 
-  it('opens after the leave confirmation', async () => {
+  test('opens after the leave confirmation', async () => {
     await pressButton('Leave');
     await pressButton('Start quiz');
     expect(screen.getByLabelText('Question 1 of 4')).toBeOnTheScreen();
   });
 
-  it('is dropped when the learner keeps going', async () => {
+  test('is dropped when the learner keeps going', async () => {
     await pressButton('Keep going');
     expect(screen.getByLabelText('Question 2 of 20')).toBeOnTheScreen();
   });

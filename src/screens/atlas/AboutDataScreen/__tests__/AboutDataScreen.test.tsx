@@ -10,7 +10,7 @@ test.each([
   ['the date of the facts', format(parseISO(FACTS_CHECKED_DATE), 'MMMM d, yyyy')],
   ['the credit that GeoNames requires', 'CC BY 4.0 · geonames.org'],
   ['that the stories are model-written', 'written by an AI model'],
-])('About the data states %s', async (_, expectedText) => {
+])('About the data states %s', async (_title, expectedText) => {
   await renderApp();
   await openTab('Atlas');
 

@@ -14,7 +14,7 @@ describe('an atlas entry', () => {
     ['its continent', 'Türkiye', /counted in both Europe and Asia/],
     ['its flag', 'Afghanistan', /tricolor used until 2021/],
     ['having no neighbors', 'Tuvalu', /No land borders/],
-  ])('shows a note about %s', async (_, countryName, expectedNote) => {
+  ])('shows a note about %s', async (_title, countryName, expectedNote) => {
     await renderApp({ isPro: true });
 
     await openAtlasEntry(countryName);

@@ -9,13 +9,13 @@ import { renderApp } from '@/test/helpers/renderApp';
 const coachingUsage = { date: '2027-01-08', coachingUsedToday: 1, remainingCount: 0 };
 
 describe("after today's coaching session", () => {
-  it('a free learner gets the Paywall for another', async () => {
+  test('a free learner gets the Paywall for another', async () => {
     await renderApp({ progress: { coachingUsage } });
     await pressButton(/Another session/);
     expect(screen.getByRole('heading', { name: 'Terrapin Pro' })).toBeOnTheScreen();
   });
 
-  it('a free learner can start one on the next date', async () => {
+  test('a free learner can start one on the next date', async () => {
     const { services } = await renderApp({ progress: { coachingUsage } });
     services.clock.advance({ days: 1 });
     await returnToForeground();
@@ -23,14 +23,14 @@ describe("after today's coaching session", () => {
     expect(screen.getByLabelText('Question 1 of 20')).toBeOnTheScreen();
   });
 
-  it('a subscriber can start another', async () => {
+  test('a subscriber can start another', async () => {
     await renderApp({ progress: { coachingUsage }, isPro: true });
     await pressButton('Another session');
     expect(screen.getByLabelText('Question 1 of 20')).toBeOnTheScreen();
   });
 });
 
-it('offers the remaining questions after an app kill', async () => {
+test('offers the remaining questions after an app kill', async () => {
   const { relaunchApp } = await renderApp();
   await pressButton('Start');
   await answerQuestions([true, false]);
@@ -39,7 +39,7 @@ it('offers the remaining questions after an app kill', async () => {
   expect(screen.getByLabelText('Question 1 of 18')).toBeOnTheScreen();
 });
 
-it("shows yesterday's answers as due after a relaunch", async () => {
+test("shows yesterday's answers as due after a relaunch", async () => {
   const { services, relaunchApp } = await renderApp();
   await pressButton('Start');
   await answerQuestions([true, true]);
@@ -48,7 +48,7 @@ it("shows yesterday's answers as due after a relaunch", async () => {
   expect(screen.getByText('2 due for review · 18 new · about 10 min')).toBeOnTheScreen();
 });
 
-it('updates the due count at midnight', async () => {
+test('updates the due count at midnight', async () => {
   const items = [createItem('FRA', { daysAgo: 0 })];
   const { services } = await renderApp({ progress: { items }, now: new Date(2027, 0, 8, 23, 59) });
   services.clock.advance({ seconds: 61 });
@@ -56,7 +56,7 @@ it('updates the due count at midnight', async () => {
   expect(screen.getByText(/^1 due for review/)).toBeOnTheScreen();
 });
 
-it('shares a daily result that names no country', async () => {
+test('shares a daily result that names no country', async () => {
   const results = [false, ...Array(9).fill(true)];
   const { services } = await renderApp({
     progress: { dailyResults: [{ date: '2027-01-08', score: 9, total: 10, results }] },
@@ -68,7 +68,7 @@ it('shares a daily result that names no country', async () => {
   ]);
 });
 
-it('an interrupted daily quiz continues with its question number', async () => {
+test('an interrupted daily quiz continues with its question number', async () => {
   const results = [true, true, false];
   await renderApp({
     progress: { dailyResults: [{ date: '2027-01-08', score: 2, total: 10, results }] },

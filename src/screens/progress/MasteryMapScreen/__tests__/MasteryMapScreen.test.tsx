@@ -28,16 +28,19 @@ describe('map', () => {
   test.each([
     ['phone', PHONE_WINDOW],
     ['tablet', TABLET_WINDOW],
-  ])("a tapped country shows each skill's state and next review on a %s", async (_, window) => {
-    await openMasteryMap({ window });
+  ])(
+    "a tapped country shows each skill's state and next review on a %s",
+    async (_title, window) => {
+      await openMasteryMap({ window });
 
-    await selectBrazil();
+      await selectBrazil();
 
-    expect(
-      screen.getByLabelText('Country to capital: Mastered. Next review in 8 days'),
-    ).toBeVisible();
-    expect(screen.getByLabelText('Capital to country: Learning. Due today')).toBeVisible();
-  });
+      expect(
+        screen.getByLabelText('Country to capital: Mastered. Next review in 8 days'),
+      ).toBeVisible();
+      expect(screen.getByLabelText('Capital to country: Learning. Due today')).toBeVisible();
+    },
+  );
 
   test('a tap on another country replaces the details', async () => {
     await openMasteryMap();

@@ -22,7 +22,7 @@ function Question({ run }) {
   );
 }
 
-it('a timer tick renders only the countdown', async () => {
+test('a timer tick renders only the countdown', async () => {
   jest.useFakeTimers();
   const services = createFakeServices();
   const run = startRun(

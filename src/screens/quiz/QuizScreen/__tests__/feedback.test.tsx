@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressByRole, enterText } from '@/test/helpers/interactions';
+import { createMixUp } from '@/test/helpers/progressBuilders';
 import { answerQuestions, answerWrongly, readQuestion } from '@/test/helpers/quiz';
 import { renderApp } from '@/test/helpers/renderApp';
 
@@ -16,17 +17,15 @@ async function startCapitalQuestion(countryId, { isTyped = false, ...options } =
   return app;
 }
 
-it('a wrong answer explains both sides', async () => {
-  const mixUps = [
-    { countryId: 'AUS', skill: 'countryToCapital', chosenId: 'NZL', count: 1, correctStreak: 0 },
-  ];
+test('a wrong answer explains both sides', async () => {
+  const mixUps = [createMixUp('AUS', 'NZL')];
   await startCapitalQuestion('AUS', { progress: { mixUps } });
   await pressButton('Wellington');
   expect(screen.getByText("It's Canberra")).toBeOnTheScreen();
   expect(screen.getByText(/^Wellington is the capital of New Zealand\./)).toBeOnTheScreen();
 });
 
-it('feedback includes the capital note', async () => {
+test('feedback includes the capital note', async () => {
   await startCapitalQuestion('NLD');
   await pressButton('Amsterdam');
   expect(
@@ -34,13 +33,13 @@ it('feedback includes the capital note', async () => {
   ).toBeOnTheScreen();
 });
 
-it('an announced answer that ends with a period gets no second one', async () => {
+test('an announced answer that ends with a period gets no second one', async () => {
   await startCapitalQuestion('USA');
   await answerWrongly();
   expect(screen.getByLabelText("It's Washington, D.C. ", { exact: false })).toBeOnTheScreen();
 });
 
-it('a skipped map question says where the country is', async () => {
+test('a skipped map question says where the country is', async () => {
   await renderApp({ plan: { goal: 'trip', targetCountryIds: ['CUB'] }, isPro: true });
   await pressButton(/Map/);
   await pressByRole('radio', /My plan/);
@@ -49,7 +48,7 @@ it('a skipped map question says where the country is', async () => {
   expect(screen.getByText(/^It's in the Caribbean\./)).toBeOnTheScreen();
 });
 
-it('a missed new item in coaching gets a teaching card', async () => {
+test('a missed new item in coaching gets a teaching card', async () => {
   await renderApp();
   await pressButton('Start');
   const { country } = readQuestion();
@@ -57,7 +56,7 @@ it('a missed new item in coaching gets a teaching card', async () => {
   expect(screen.getByText(`Capital: ${country.capital}`)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [true, [false, true]],
   [false, []],
 ])('with hapticsEnabled %s, answers play %j', async (hapticsEnabled, expected) => {
@@ -66,7 +65,7 @@ it.each([
   expect(services.haptics.playedFeedback).toEqual(expected);
 });
 
-it.each([
+test.each([
   ['a free atlas entry', 'FRA', 'France in the atlas', 'Back', "It's Paris"],
   [
     'the Paywall of a locked entry',
@@ -77,7 +76,7 @@ it.each([
   ],
 ])(
   'going back from %s keeps the feedback',
-  async (_, countryId, linkName, backName, expectedTitle) => {
+  async (_title, countryId, linkName, backName, expectedTitle) => {
     await startCapitalQuestion(countryId);
     await answerWrongly();
     await pressButton(linkName);
@@ -88,7 +87,7 @@ it.each([
 );
 
 describe('a typed answer', () => {
-  it.each([
+  test.each([
     [' kingstown ', 'Nice!'],
     ['Kingsstown', "Yes! It's spelled Kingstown"],
     ['Kingston', /^Kingston is the capital of Jamaica\./],
@@ -99,13 +98,13 @@ describe('a typed answer', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('cannot be submitted blank', async () => {
+  test('cannot be submitted blank', async () => {
     await startCapitalQuestion('VCT', { isTyped: true });
     await enterText('Type the capital', '  ');
     expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
   });
 
-  it('counts as wrong when skipped', async () => {
+  test('counts as wrong when skipped', async () => {
     await startCapitalQuestion('VCT', { isTyped: true });
     await pressButton("I don't know");
     expect(screen.getByText("It's Kingstown")).toBeOnTheScreen();

@@ -18,18 +18,18 @@ describe('in the middle of a session', () => {
     await closeQuiz();
   });
 
-  it('canceling the leave confirmation keeps the question', async () => {
+  test('canceling the leave confirmation keeps the question', async () => {
     await pressButton('Keep going');
     expect(screen.getByLabelText('Question 2 of 20')).toBeOnTheScreen();
   });
 
-  it('confirming it returns to Home with the answer kept', async () => {
+  test('confirming it returns to Home with the answer kept', async () => {
     await pressButton('Leave');
     expect(screen.getByText('19 questions left')).toBeOnTheScreen();
   });
 });
 
-it('closing after the last answer shows Results', async () => {
+test('closing after the last answer shows Results', async () => {
   await renderApp({ plan: { goal: 'trip', targetCountryIds: ['PER'] } });
   await pressButton(/Skip what you know/);
   await answerCorrectly();

@@ -29,7 +29,7 @@ async function finishByRoles() {
   }
 }
 
-it.each([/Capitals/, /Flags/, /Map/])(
+test.each([/Capitals/, /Flags/, /Map/])(
   '%s can be finished through roles and labels',
   async (mode) => {
     await pressButton(mode);
@@ -40,7 +40,7 @@ it.each([/Capitals/, /Flags/, /Map/])(
   },
 );
 
-it.each(['Start', /Daily quiz/, /Skip what you know/])(
+test.each(['Start', /Daily quiz/, /Skip what you know/])(
   'the session behind %s can be finished through roles and labels',
   async (name) => {
     await pressButton(name);
@@ -49,19 +49,19 @@ it.each(['Start', /Daily quiz/, /Skip what you know/])(
   },
 );
 
-it('focus moves to the feedback after an answer', async () => {
+test('focus moves to the feedback after an answer', async () => {
   await pressButton('Start');
   await answerWrongly();
   expect(await getFocusedLabel()).toContain("Not quite. It's Lima.");
 });
 
-it('focus moves to the prompt of the next question', async () => {
+test('focus moves to the prompt of the next question', async () => {
   await pressButton('Start');
   await answerQuestions([true]);
   expect(await getFocusedLabel()).toBe(screen.getByTestId('prompt').props['aria-label']);
 });
 
-it('a timed session announces its feedback', async () => {
+test('a timed session announces its feedback', async () => {
   await pressButton(/Timed/);
   await pressButton('Start the clock');
   await answerWrongly();

@@ -20,7 +20,7 @@ beforeEach(async () => {
   await pressButton('Start the clock');
 });
 
-it('shows the next question by itself while the last feedback stays', async () => {
+test('shows the next question by itself while the last feedback stays', async () => {
   const { country } = readQuestion();
   await answerCorrectly();
   await advanceSeconds(1);
@@ -28,11 +28,11 @@ it('shows the next question by itself while the last feedback stays', async () =
   expect(screen.getByRole('button', { name: `${country.name} in the atlas` })).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['in the background', () => setAppState('background'), () => setAppState('active')],
   ['during the leave confirmation', () => pressButton('Close'), () => pressButton('Keep going')],
   ['in the atlas', () => pressButton(/in the atlas/), () => pressButton('Back')],
-])('pauses with the question hidden %s', async (_, cover, uncover) => {
+])('pauses with the question hidden %s', async (_title, cover, uncover) => {
   await answerCorrectly();
   await advanceSeconds(10);
   await cover();
@@ -42,7 +42,7 @@ it.each([
   expect(screen.getByLabelText('50 seconds left')).toBeOnTheScreen();
 });
 
-it('ends at 0 s with the score and the personal best', async () => {
+test('ends at 0 s with the score and the personal best', async () => {
   await answerCorrectly();
   await advanceSeconds(60);
   expect(screen.getByText('1 right')).toBeOnTheScreen();

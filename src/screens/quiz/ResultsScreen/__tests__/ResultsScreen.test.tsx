@@ -19,18 +19,18 @@ describe('after a session with one miss in two questions', () => {
     await answerQuestions([false, true, true]);
   });
 
-  it('Results shows the accuracy, the time and the new achievement', () => {
+  test('Results shows the accuracy, the time and the new achievement', () => {
     expect(screen.getByLabelText('Accuracy: 50%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Time: 1:05')).toBeOnTheScreen();
     expect(screen.getByText('First session')).toBeOnTheScreen();
   });
 
-  it('the missed country links to its atlas entry', async () => {
+  test('the missed country links to its atlas entry', async () => {
     await pressButton(new RegExp(missedCountry.name));
     expect(screen.getByRole('heading', { name: missedCountry.name })).toBeOnTheScreen();
   });
 
-  it('Review misses is one pass over the missed question', async () => {
+  test('Review misses is one pass over the missed question', async () => {
     await pressButton('Review misses');
     expect(readQuestion().country).toBe(missedCountry);
     await answerQuestions([false]);
@@ -48,12 +48,12 @@ describe('after a placement round with one skip', () => {
     await finishSession();
   });
 
-  it('only the known item is stored, at a 6-day interval', async () => {
+  test('only the known item is stored, at a 6-day interval', async () => {
     const { items } = await app.readRecord(progressRecord);
     expect(Object.values(items)).toMatchObject([{ countryId: 'BTN', intervalDays: 6 }]);
   });
 
-  it('Next round asks the remaining items', async () => {
+  test('Next round asks the remaining items', async () => {
     await pressButton('Next round');
     expect(readQuestion().answerText).toBe('India');
   });

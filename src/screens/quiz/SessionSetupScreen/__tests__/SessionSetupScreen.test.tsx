@@ -10,25 +10,25 @@ beforeEach(async () => {
   await pressButton(/Capitals/);
 });
 
-it('shows the smaller question count of a small region', async () => {
+test('shows the smaller question count of a small region', async () => {
   await pressByRole('radio', 'Oceania');
   await pressByRole('radio', 'Melanesia');
   expect(screen.getByRole('button', { name: 'Start 4 questions' })).toBeOnTheScreen();
 });
 
-it('starts a session on the weak spots', async () => {
+test('starts a session on the weak spots', async () => {
   await pressByRole('radio', /Weak spots/);
   await pressButton('Start 1 question');
   expect(readQuestion().country.id).toBe('TUV');
 });
 
-it('deselects Weak spots for a direction that has none', async () => {
+test('deselects Weak spots for a direction that has none', async () => {
   await pressByRole('radio', /Weak spots/);
   await pressByRole('radio', 'Country');
   expect(screen.getByRole('radio', { name: 'World' })).toBeChecked();
 });
 
-it('asks for the country in the reverse direction', async () => {
+test('asks for the country in the reverse direction', async () => {
   await pressByRole('radio', 'Country');
   await pressButton('Start 10 questions');
   expect(screen.getByText("Which country's capital is")).toBeOnTheScreen();

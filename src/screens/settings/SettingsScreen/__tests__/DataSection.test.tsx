@@ -114,7 +114,7 @@ describe('Import backup', () => {
     ['an oversized', createFakePickedFile(sampleText.padEnd(10_000_001)), /over 10 MB/],
     ['an invalid', createFakePickedFile(sampleText.replace('trip', 'tour')), /\(plan\.goal\)/],
     ['an unreadable', { sizeBytes: 1, readText: () => Promise.reject(new Error()) }, /be opened/],
-  ])('rejects %s file with its cause', async (_, file, expectedMessage) => {
+  ])('rejects %s file with its cause', async (_title, file, expectedMessage) => {
     const app = await pickFile(file);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

@@ -18,7 +18,7 @@ function getTitle() {
 test.each([
   ['phone', undefined],
   ['tablet', TABLET_WINDOW],
-])('lists every section on a %s', async (_, window) => {
+])('lists every section on a %s', async (_title, window) => {
   await openSettings({ window });
 
   expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
