@@ -102,17 +102,25 @@ test.each([
   expect(countLockedModes()).toBe(expected);
 });
 
-test('an expiry neither interrupts a running quiz nor deletes its progress', async () => {
-  const { services, readRecord } = await renderApp({ isPro: true });
-  await pressButton('Flags');
-  await pressByRole('radio', '10');
-  await pressButton('Start 10 questions');
-  await answerQuestions([true]);
+describe('an expiry during a quiz', () => {
+  let app;
 
-  services.clock.advance({ years: 1, days: 4 });
-  await returnToForeground();
-  await finishSession();
+  beforeEach(async () => {
+    app = await renderApp({ isPro: true });
+    await pressButton('Flags');
+    await pressByRole('radio', '10');
+    await pressButton('Start 10 questions');
+    await answerQuestions([true]);
+    app.services.clock.advance({ years: 1, days: 4 });
+    await returnToForeground();
+    await finishSession();
+  });
 
-  expect(screen.getByText('Perfect!')).toBeVisible();
-  expect(Object.keys((await readRecord(progressRecord)).items)).toHaveLength(10);
+  test('does not interrupt it', () => {
+    expect(screen.getByText('Perfect!')).toBeVisible();
+  });
+
+  test('keeps its progress', async () => {
+    expect(Object.keys((await app.readRecord(progressRecord)).items)).toHaveLength(10);
+  });
 });

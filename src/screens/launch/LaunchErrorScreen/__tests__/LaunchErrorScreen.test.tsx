@@ -53,9 +53,14 @@ test('canceling the confirmation keeps the invalid record', async () => {
   expect(storage.values.get('progress')).toBe(TRUNCATED_RECORD);
 });
 
-test('a record from a newer version asks for an update and cannot be skipped', async () => {
+test('a record from a newer version asks for an update', async () => {
   await launchApp({ progressText: NEWER_RECORD });
 
   expect(screen.getByText('Please update Terrapin')).toBeVisible();
+});
+
+test('a record from a newer version cannot be skipped', async () => {
+  await launchApp({ progressText: NEWER_RECORD });
+
   expect(screen.queryByText('Continue without it')).toBeNull();
 });

@@ -139,10 +139,17 @@ describe('reminder', () => {
     expect(app.services.reminders.permissionRequestCount).toBe(0);
   });
 
-  test('denied permission saves the plan without a reminder and says so', async () => {
+  test('denied permission saves the plan without a reminder', async () => {
     app.services.reminders.isPermissionGranted = false;
 
     expect(await finishOnboarding('Remind me')).toMatchObject({ reminderTime: null });
+  });
+
+  test('denied permission is reported', async () => {
+    app.services.reminders.isPermissionGranted = false;
+
+    await finishOnboarding('Remind me');
+
     expect(screen.getByText(/Reminders are off/)).toBeOnTheScreen();
   });
 

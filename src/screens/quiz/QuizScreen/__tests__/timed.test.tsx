@@ -28,18 +28,26 @@ test('shows the next question by itself while the last feedback stays', async ()
   expect(screen.getByRole('button', { name: `${country.name} in the atlas` })).toBeOnTheScreen();
 });
 
-test.each([
+describe.each([
   ['in the background', () => setAppState('background'), () => setAppState('active')],
   ['during the leave confirmation', () => pressButton('Close'), () => pressButton('Keep going')],
   ['in the atlas', () => pressButton(/in the atlas/), () => pressButton('Back')],
-])('pauses with the question hidden %s', async (_title, cover, uncover) => {
-  await answerCorrectly();
-  await advanceSeconds(10);
-  await cover();
-  expect(getChoiceTexts()).toEqual([]);
-  await advanceSeconds(120);
-  await uncover();
-  expect(screen.getByLabelText('50 seconds left')).toBeOnTheScreen();
+])('%s', (_title, coverQuiz, uncoverQuiz) => {
+  beforeEach(async () => {
+    await answerCorrectly();
+    await advanceSeconds(10);
+    await coverQuiz();
+  });
+
+  test('the question is hidden', () => {
+    expect(getChoiceTexts()).toEqual([]);
+  });
+
+  test('the timer is paused', async () => {
+    await advanceSeconds(120);
+    await uncoverQuiz();
+    expect(screen.getByLabelText('50 seconds left')).toBeOnTheScreen();
+  });
 });
 
 test('ends at 0 s with the score and the personal best', async () => {

@@ -19,9 +19,11 @@ describe('after a session with one miss in two questions', () => {
     await answerQuestions([false, true, true]);
   });
 
-  test('Results shows the accuracy, the time and the new achievement', () => {
-    expect(screen.getByLabelText('Accuracy: 50%')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Time: 1:05')).toBeOnTheScreen();
+  test.each(['Accuracy: 50%', 'Time: 1:05'])('Results shows "%s"', (label) => {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  test('Results shows the new achievement', () => {
     expect(screen.getByText('First session')).toBeOnTheScreen();
   });
 
