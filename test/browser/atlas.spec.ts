@@ -2,17 +2,17 @@ import { expect, test } from '@playwright/test';
 
 import { getStory } from '@/src/data/stories';
 
+import { completeOnboarding, openTab, tapButton } from './interactions';
+
 // A browser fetches PNG flags, which a phone has as bundled files, so this uses a flag of shapes.
 test('an atlas entry opens in full with the network off', async ({ context, page }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Next' }).tap();
-  await page.getByRole('button', { name: 'Next' }).tap();
-  await page.getByRole('button', { name: 'Not now' }).tap();
+  await completeOnboarding(page);
   await context.setOffline(true);
 
-  await page.getByRole('tab', { name: 'Atlas' }).tap();
+  await openTab(page, 'Atlas');
   await page.getByRole('searchbox').fill('paris');
-  await page.getByRole('button', { name: 'France, capital Paris' }).tap();
+  await tapButton(page, 'France, capital Paris');
 
   const { culture, landmarks, food } = getStory('FRA');
   const blurbs = [...landmarks, ...food].map((entry) => entry.blurb);

@@ -1,17 +1,13 @@
 import { expect, type Page, test } from '@playwright/test';
 
-async function completeOnboarding(page: Page) {
-  await page.getByRole('button', { name: 'Next' }).tap();
-  await page.getByRole('button', { name: 'Next' }).tap();
-  await page.getByRole('button', { name: 'Not now' }).tap();
-}
+import { completeOnboarding, openTab, tapButton } from './interactions';
 
 async function importBackup(page: Page, filePath: string) {
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import backup' }).tap();
+  await tapButton(page, /^Import backup/);
   await (await fileChooser).setFiles(filePath);
-  await page.getByRole('button', { name: 'Replace and import' }).tap();
+  await tapButton(page, 'Replace and import');
   await page.getByText('Backup imported').waitFor();
 }
 
@@ -21,7 +17,7 @@ test('an exported backup restores the plan and streak on a fresh install', async
   await completeOnboarding(page);
   await importBackup(page, 'test/fixtures/backup-v1.json');
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export backup' }).tap();
+  await tapButton(page, /^Export backup/);
   const exportedPath = await (await download).path();
 
   await page.evaluate(() => localStorage.clear());

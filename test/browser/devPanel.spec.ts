@@ -1,13 +1,15 @@
 import { expect, test } from '@playwright/test';
 
+import { tapButton } from './interactions';
+
 test('the dev clock offset survives a reload', async ({ page }) => {
   await page.clock.install({ time: new Date(2027, 0, 8, 9) });
   await page.goto('/');
-  await page.getByRole('button', { name: 'Developer panel' }).tap();
-  await page.getByRole('button', { name: '+1 week' }).tap();
+  await tapButton(page, 'Developer panel');
+  await tapButton(page, '+1 week');
 
   await page.reload();
-  await page.getByRole('button', { name: 'Developer panel' }).tap();
+  await tapButton(page, 'Developer panel');
 
   await expect(page.getByText('1/15/2027')).toBeVisible();
 });

@@ -1,8 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { completeOnboarding, getButton, tapButton } from './interactions';
 
 /** Taps twice at one position, with the page's timers stopped between the taps. */
 async function doubleTapButton(page, name) {
@@ -27,9 +25,10 @@ test('a double tap on Next skips no onboarding step', async ({ page }) => {
 });
 
 test('a double tap on Check keeps the feedback', async ({ page }) => {
-  for (const name of ['Next', 'Next', 'Not now', /^Capitals/]) await getButton(page, name).tap();
+  await completeOnboarding(page);
+  await tapButton(page, /^Capitals/);
   await page.getByRole('switch', { name: 'Type the answers' }).tap();
-  await getButton(page, 'Start 10 questions').tap();
+  await tapButton(page, 'Start 10 questions');
   await page.getByLabel('Type the capital').fill('Atlantis');
 
   await doubleTapButton(page, 'Check');
@@ -38,7 +37,7 @@ test('a double tap on Check keeps the feedback', async ({ page }) => {
 });
 
 test('a double tap on Start leaves the first question unanswered', async ({ page }) => {
-  for (const name of ['Next', 'Next', 'Not now']) await getButton(page, name).tap();
+  await completeOnboarding(page);
 
   await doubleTapButton(page, 'Start');
 

@@ -1,19 +1,20 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { countries } from '@/src/data/countries';
 import { getMainAnchor } from '@/src/features/map/anchors';
 import type { Point } from '@/src/types/country';
+
+import { completeOnboarding, getButton, readQuestion, tapButton } from './interactions';
 
 const MOVE_COUNT = 10;
 
 /** Keeps a drag too slow for momentum, which could carry the target out of view. */
 const MOVE_INTERVAL_MS = 50;
 
-/** Moves each finger from its first point to its second, and lifts them. */
-async function moveFingers(page: Page, fingers: [Point, Point][]) {
+/** Moves each touch from its first point to its second, then ends them all. */
+async function moveTouches(page: Page, touches: [Point, Point][]) {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (progress: number) =>
-    fingers.map(([from, to], id) => ({
+    touches.map(([from, to], id) => ({
       id,
       x: from.x + (to.x - from.x) * progress,
       y: from.y + (to.y - from.y) * progress,
@@ -30,10 +31,10 @@ async function moveFingers(page: Page, fingers: [Point, Point][]) {
 }
 
 /** Performs a gesture and waits until the map has come to rest and is redrawn. */
-async function moveMap(page: Page, fingers: [Point, Point][]) {
+async function moveMap(page: Page, touches: [Point, Point][]) {
   const land = page.getByTestId('map-land');
   const viewBox = await land.getAttribute('viewBox');
-  await moveFingers(page, fingers);
+  await moveTouches(page, touches);
   await expect(land).not.toHaveAttribute('viewBox', viewBox);
 }
 
@@ -46,28 +47,20 @@ function locateCountry(page: Page, countryId: string) {
   }, getMainAnchor(countryId));
 }
 
-async function getTargetId(page: Page) {
-  const prompt = await page.getByTestId('prompt').getAttribute('aria-label');
-  return countries.find(({ name }) => prompt === `Tap on the map ${name}`).id;
-}
-
 test.beforeEach(async ({ page }) => {
-  const tapButton = (name) => page.getByRole('button', { name }).tap();
   await page.goto('/');
-  await tapButton('Next');
-  await tapButton('Next');
-  await tapButton('Not now');
-  await tapButton(/^Map/);
-  await tapButton('Subscribe');
+  await completeOnboarding(page);
+  await tapButton(page, /^Map/);
+  await tapButton(page, 'Subscribe');
   await page.getByRole('radio', { name: 'South America' }).tap();
-  await tapButton('Start 10 questions');
+  await tapButton(page, 'Start 10 questions');
   await page.getByTestId('map-land').waitFor();
   // Waits until the screen accepts touches. Retries on a map button would scroll the clipped map.
-  await page.getByRole('button', { name: "I don't know" }).tap({ trial: true });
+  await getButton(page, "I don't know").tap({ trial: true });
 });
 
 test('a tap on the target after a pan and a pinch is correct', async ({ page }) => {
-  const targetId = await getTargetId(page);
+  const targetId = (await readQuestion(page)).country.id;
   const opening = await locateCountry(page, targetId);
 
   // In a browser a pinch drifts upward, which would carry a northern target out of view.
@@ -98,7 +91,7 @@ test('releasing a drag on a country records no answer', async ({ page }) => {
 
   await moveMap(page, [[brazil, { x: brazil.x - 30, y: brazil.y }]]);
 
-  await expect(page.getByRole('button', { name: "I don't know" })).toBeVisible();
+  await expect(getButton(page, "I don't know")).toBeVisible();
   await expect(page.getByTestId('map-label')).toHaveCount(0);
 });
 
@@ -106,7 +99,7 @@ test('a two-finger touch on a country records no answer', async ({ page }) => {
   const left = await locateCountry(page, 'BRA');
   const right = { x: left.x + 16, y: left.y };
 
-  await moveFingers(page, [
+  await moveTouches(page, [
     [left, left],
     [right, right],
   ]);

@@ -1,36 +1,34 @@
 import { expect, test } from '@playwright/test';
 
 import { countries } from '@/src/data/countries';
-import { solvePrompt } from '@/test/helpers/solvePrompt';
+
+import {
+  completeOnboarding,
+  finishSession,
+  openTab,
+  readQuestion,
+  tapButton,
+} from './interactions';
 
 test('a new learner compares and drills two countries after confusing them', async ({ page }) => {
-  const tapButton = (name) => page.getByRole('button', { name, exact: true }).tap();
-  const readQuestion = async () =>
-    solvePrompt(await page.getByTestId('prompt').getAttribute('aria-label'));
   await page.goto('/');
-  await tapButton('Next');
-  await tapButton('Next');
-  await tapButton('Not now');
-  await page.getByRole('tab', { name: 'Progress' }).tap();
-  await tapButton('Start learning');
+  await completeOnboarding(page);
+  await openTab(page, 'Progress');
+  await tapButton(page, 'Start learning');
 
-  const { country, answerText } = await readQuestion();
+  const { country, answerText } = await readQuestion(page);
   const choiceTexts = await page.getByTestId('choice').allInnerTexts();
   const wrongText = choiceTexts.find((text) => text !== answerText);
   const chosen = countries.find(({ name, capital }) => [name, capital].includes(wrongText));
-  await tapButton(wrongText);
-  await tapButton('Close');
-  await tapButton('Leave');
+  await tapButton(page, wrongText);
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Leave');
 
-  await tapButton(/Mixed up once/);
+  await tapButton(page, /Mixed up once/);
   await expect(page.getByRole('heading', { name: country.name, exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: chosen.name, exact: true })).toBeVisible();
 
-  await tapButton('Practice both');
-  for (let number = 1; number <= 4; number += 1) {
-    await expect(page.getByLabel(`Question ${number} of 4`)).toBeVisible();
-    await tapButton((await readQuestion()).answerText);
-    await tapButton('Continue');
-  }
+  await tapButton(page, 'Practice both');
+  await finishSession(page, 4);
   await expect(page.getByLabel('Accuracy: 100%')).toBeVisible();
 });
