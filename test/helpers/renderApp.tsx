@@ -39,8 +39,9 @@ export async function renderApp({
   const storage = createRecordStorage(services.keyValueStorage, { onFailure() {}, onIdle() {} });
   if (plan) await storage.writeOnce(planRecord, createPlan(plan));
   if (progress) await storage.writeOnce(progressRecord, createProgress(progress));
-  if (settings)
+  if (settings) {
     await storage.writeOnce(settingsRecord, { ...settingsRecord.defaultValue, ...settings });
+  }
   if (now) services.clock.setNow(now);
   if (isPro) services.billing.setPro(true);
   setWindow(window);

@@ -50,7 +50,7 @@ export const EntryCards = memo(function EntryCards({
     </>
   );
 
-  if (!hasColumns)
+  if (!hasColumns) {
     return (
       <>
         {map}
@@ -59,6 +59,7 @@ export const EntryCards = memo(function EntryCards({
         {details}
       </>
     );
+  }
 
   // Beside the list a column is too narrow for the map, so the map spans both.
   return (

@@ -34,8 +34,9 @@ export function DailyCard({ learner }: { learner: Learner }): ReactElement {
 
   function getHint(): string {
     if (isDailyComplete(result)) return t('daily.doneHint', { score, total });
-    if (results.length > 0)
+    if (results.length > 0) {
       return t('daily.continueHint', { answeredCount: results.length, total });
+    }
     return t('daily.hint', { total });
   }
 
