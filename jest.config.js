@@ -23,6 +23,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a test file also compiles the lazily loaded React Native modules.
   testTimeout: 120_000,
+  // A worker otherwise grows to 2 GB, and takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...sharedOptions,
