@@ -1,9 +1,12 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const productionConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 
 // The app's source lies outside this workspace.
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;
