@@ -10,7 +10,7 @@ import { Card } from '@/src/components/card/Card';
 import { AppText } from '@/src/components/text/AppText';
 import { SectionLabel } from '@/src/components/text/SectionLabel';
 import { QUESTIONS_PER_MINUTE } from '@/src/features/coaching/coachingUsage';
-import { countEarlierMonths, getActivityMonth } from '@/src/features/progress/activityMonth';
+import { countEarlierMonths, getCalendarMonth } from '@/src/features/progress/calendarMonth';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Progress } from '@/src/types/progress';
 
@@ -35,7 +35,7 @@ export const ActivityCard = memo(function ActivityCard({
   const [monthsAgo, setMonthsAgo] = useState(0);
   const currentMonth = startOfMonth(parseISO(today));
   const month = subMonths(currentMonth, monthsAgo);
-  const { weeks, activeDayCount, answerCount } = getActivityMonth(activity, month);
+  const { weeks, activeDayCount, answerCount } = getCalendarMonth(activity, month);
   const answers = t('progress.activity.answers', { count: answerCount });
 
   return (

@@ -6,10 +6,10 @@ import { Legend } from '@/src/components/stats/Legend';
 import { AppText } from '@/src/components/text/AppText';
 import {
   getActivityLevel,
-  type ActivityDay,
+  type CalendarDay,
   type ActivityLevel,
-  type ActivityMonth,
-} from '@/src/features/progress/activityMonth';
+  type CalendarMonth,
+} from '@/src/features/progress/calendarMonth';
 import type { ColorToken, TextColorToken } from '@/src/theme/palettes';
 import { useTheme } from '@/src/theme/ThemeProvider';
 
@@ -34,7 +34,7 @@ interface DayOptions {
 }
 
 interface ActivityGridProps extends DayOptions {
-  weeks: ActivityMonth['weeks'];
+  weeks: CalendarMonth['weeks'];
 }
 
 export function ActivityGrid({ weeks, ...dayOptions }: ActivityGridProps): ReactElement {
@@ -76,7 +76,7 @@ function DayCell({
   monthName,
   today,
   goalAnswerCount,
-}: DayOptions & { day: ActivityDay }): ReactElement {
+}: DayOptions & { day: CalendarDay }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();

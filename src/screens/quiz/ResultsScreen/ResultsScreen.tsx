@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/button/Button';
-import { Confetti } from '@/src/components/confetti/Confetti';
+import { ConfettiOverlay } from '@/src/components/confetti/ConfettiOverlay';
 import { Columns } from '@/src/components/layout/Columns';
 import { Screen } from '@/src/components/layout/Screen';
 import { getRating } from '@/src/features/quiz/rating';
@@ -57,7 +57,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
           )}
         </View>
       </Screen>
-      {(newAchievementIds.length > 0 || getRating(summary) === 'perfect') && <Confetti />}
+      {(newAchievementIds.length > 0 || getRating(summary) === 'perfect') && <ConfettiOverlay />}
     </>
   );
 }

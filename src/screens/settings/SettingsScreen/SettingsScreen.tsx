@@ -7,7 +7,7 @@ import { Screen } from '@/src/components/layout/Screen';
 
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
-import { AppearanceSection } from './AppearanceSection';
+import { PreferencesSection } from './PreferencesSection';
 import { DataSection } from './DataSection/DataSection';
 import { DiagnosticsSection } from './DiagnosticsSection';
 import { PlanSection } from './PlanSection';
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
             <ReminderSection />
             <SubscriptionSection />
             <AccountSection />
-            <AppearanceSection />
+            <PreferencesSection />
           </>
         }
         right={

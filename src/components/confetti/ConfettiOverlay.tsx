@@ -26,7 +26,7 @@ const PARTICLES = Array.from({ length: 36 }, (_, index) => ({
 }));
 
 /** Falls once over its parent. Under Reduce Motion, Reanimated skips to the end, so nothing shows. */
-export function Confetti(): ReactElement {
+export function ConfettiOverlay(): ReactElement {
   const progress = useSharedValue(0);
 
   useEffect(() => {

@@ -10,23 +10,23 @@ import type { Progress } from '@/src/types/progress';
 
 export type ActivityLevel = 'none' | 'belowGoal' | 'goalReached';
 
-export interface ActivityDay {
+export interface CalendarDay {
   /** Local date as `YYYY-MM-DD`. */
   date: string;
   dayOfMonth: number;
   answerCount: number;
 }
 
-export interface ActivityMonth {
+export interface CalendarMonth {
   /** Each week runs from Sunday to Saturday; `null` stands for a day of another month. */
-  weeks: (ActivityDay | null)[][];
+  weeks: (CalendarDay | null)[][];
   activeDayCount: number;
   answerCount: number;
 }
 
 /** Lays out the calendar month that contains `month`. */
-export function getActivityMonth(activity: Progress['activity'], month: Date): ActivityMonth {
-  const days = Array.from({ length: getDaysInMonth(month) }, (_, index): ActivityDay => {
+export function getCalendarMonth(activity: Progress['activity'], month: Date): CalendarMonth {
+  const days = Array.from({ length: getDaysInMonth(month) }, (_, index): CalendarDay => {
     const date = formatLocalDate(setDate(month, index + 1));
     return { date, dayOfMonth: index + 1, answerCount: activity[date] ?? 0 };
   });
@@ -48,7 +48,7 @@ export function getActivityLevel(answerCount: number, goalAnswerCount: number): 
   return answerCount < goalAnswerCount ? 'belowGoal' : 'goalReached';
 }
 
-function splitIntoWeeks(days: ActivityDay[], firstWeekday: number): ActivityMonth['weeks'] {
+function splitIntoWeeks(days: CalendarDay[], firstWeekday: number): CalendarMonth['weeks'] {
   const weekCount = Math.ceil((firstWeekday + days.length) / daysInWeek);
   return Array.from({ length: weekCount }, (_, weekIndex) =>
     Array.from(

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import fc from 'fast-check';
 
-import { countEarlierMonths, getActivityLevel, getActivityMonth } from '../activityMonth';
+import { countEarlierMonths, getActivityLevel, getCalendarMonth } from '../calendarMonth';
 
 const JANUARY = new Date(2027, 0, 8);
 const anyMonth = fc.date({
@@ -11,16 +11,16 @@ const anyMonth = fc.date({
 });
 
 function listDays(activity: Record<string, number>, month: Date) {
-  return getActivityMonth(activity, month)
+  return getCalendarMonth(activity, month)
     .weeks.flat()
     .filter((day) => day !== null);
 }
 
-describe('getActivityMonth', () => {
+describe('getCalendarMonth', () => {
   test('puts every day in the column of its weekday', () => {
     fc.assert(
       fc.property(anyMonth, (month) => {
-        for (const week of getActivityMonth({}, month).weeks) {
+        for (const week of getCalendarMonth({}, month).weeks) {
           const weekdays = week.map((day, index) => (day ? parseISO(day.date).getDay() : index));
           expect(weekdays).toEqual([0, 1, 2, 3, 4, 5, 6]);
         }
@@ -39,7 +39,7 @@ describe('getActivityMonth', () => {
   });
 
   test('adds no empty week to a February that starts on a Sunday', () => {
-    expect(getActivityMonth({}, new Date(2026, 1, 1)).weeks).toHaveLength(4);
+    expect(getCalendarMonth({}, new Date(2026, 1, 1)).weeks).toHaveLength(4);
   });
 
   test('gives a day the answer count of its date', () => {
@@ -51,7 +51,7 @@ describe('getActivityMonth', () => {
   test('totals the days of that month only', () => {
     const activity = { '2026-12-31': 9, '2027-01-01': 20, '2027-01-31': 3, '2027-02-01': 7 };
 
-    expect(getActivityMonth(activity, JANUARY)).toMatchObject({
+    expect(getCalendarMonth(activity, JANUARY)).toMatchObject({
       activeDayCount: 2,
       answerCount: 23,
     });

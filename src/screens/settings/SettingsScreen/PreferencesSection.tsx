@@ -8,7 +8,7 @@ import { THEME_PREFERENCES } from '@/src/types/settings';
 
 import { SettingsSection } from './SettingsSection';
 
-export function AppearanceSection(): ReactElement {
+export function PreferencesSection(): ReactElement {
   const { t } = useTranslation();
   const { settings, updateSettings } = useStoreState('settings', (state) => state);
   const themeOptions = THEME_PREFERENCES.map((theme) => ({
