@@ -1,4 +1,5 @@
 import { DAILY_QUESTION_COUNT } from '@/src/features/daily/dailyQuiz';
+import { getRatio } from '@/src/features/progress/scores';
 import { getAreaCountryIds } from '@/src/features/quiz/areas';
 import { countMasteredCountries } from '@/src/features/review/mastery';
 import { CONTINENTS } from '@/src/types/country';
@@ -59,5 +60,5 @@ function getBestContinentScore(items: ReviewItems, skills: readonly Skill[]): Sc
   const scores = CONTINENTS.map((name) =>
     getAreaMastery(items, { type: 'continent', name }, skills),
   );
-  return scores.sort((a, b) => b.score / b.total - a.score / a.total || a.total - b.total)[0];
+  return scores.sort((a, b) => getRatio(b) - getRatio(a) || a.total - b.total)[0];
 }
