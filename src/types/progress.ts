@@ -54,6 +54,8 @@ export interface Progress {
   achievements: Achievement[];
   /** First attempts per mode. */
   totals: Partial<Record<SessionMode, Score>>;
+  /** Answers to due items with an interval of a day or more. */
+  reviewScore: Score;
   /** Answer count per local date. */
   activity: Record<string, number>;
   dailyResults: DailyResult[];

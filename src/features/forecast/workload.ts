@@ -27,7 +27,7 @@ export function getWorkload(learner: Learner, dailyMinutes: DailyMinutes): Workl
   return {
     topicCount: planIds.size * unlockedSkills.length,
     scheduledItems: items.filter((item) => planIds.has(item.countryId) && item.intervalDays > 0),
-    accuracy: estimateReviewAccuracy(items),
+    accuracy: estimateReviewAccuracy(progress.reviewScore),
     todayQuestionCount: coachingUsedToday > 0 ? remainingCount : dailyQuestionCount,
     dailyQuestionCount,
   };

@@ -3,9 +3,9 @@ import { countCoachingAnswer } from '@/src/features/coaching/coachingUsage';
 import { addDailyAnswer } from '@/src/features/daily/dailyResults';
 import { updateMixUps } from '@/src/features/quiz/mixUps';
 import { getOrCreateItem } from '@/src/features/review/reviewQueue';
-import { applyAnswer } from '@/src/features/review/scheduler';
+import { applyAnswer, isDue } from '@/src/features/review/scheduler';
 import { upsertItems } from '@/src/features/review/topics';
-import type { Progress } from '@/src/types/progress';
+import type { Progress, Score } from '@/src/types/progress';
 import type { Attempt } from '@/src/types/quiz';
 import type { Answer, Session } from '@/src/types/session';
 
@@ -25,11 +25,14 @@ export function recordAttempt(progress: Progress, attempt: Attempt, now: Date): 
   // Placement changes review items when its round ends.
   if (session.mode === 'placement') return logged;
 
-  const item = applyAnswer(getOrCreateItem(progress.items, answer, now), answer.correct, now);
+  const { items, mixUps, reviewScore } = progress;
+  const item = getOrCreateItem(items, answer, now);
+  const isDueReview = item.intervalDays > 0 && isDue(item, now);
   const reviewed: Progress = {
     ...logged,
-    items: upsertItems(progress.items, [item]),
-    mixUps: updateMixUps(progress.mixUps, attempt),
+    items: upsertItems(items, [applyAnswer(item, answer.correct, now)]),
+    mixUps: updateMixUps(mixUps, attempt),
+    reviewScore: isDueReview ? addResult(reviewScore, answer.correct) : reviewScore,
   };
   return answer.isRetry ? reviewed : countFirstAttempt(reviewed, session, answer.correct);
 }
@@ -56,12 +59,15 @@ function countActivity(activity: Progress['activity'], date: string): Progress['
 function countFirstAttempt(progress: Progress, session: Session, correct: boolean): Progress {
   const { totals, dailyResults, coachingUsage } = progress;
   const { mode, scope } = session;
-  const { score, total } = totals[mode] ?? { score: 0, total: 0 };
   return {
     ...progress,
-    totals: { ...totals, [mode]: { score: score + Number(correct), total: total + 1 } },
+    totals: { ...totals, [mode]: addResult(totals[mode] ?? { score: 0, total: 0 }, correct) },
     dailyResults: mode === 'daily' ? addDailyAnswer(dailyResults, scope, correct) : dailyResults,
     coachingUsage:
       mode === 'coaching' ? countCoachingAnswer(coachingUsage, session) : coachingUsage,
   };
+}
+
+function addResult({ score, total }: Score, correct: boolean): Score {
+  return { score: score + Number(correct), total: total + 1 };
 }

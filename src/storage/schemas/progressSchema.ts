@@ -85,6 +85,7 @@ export const progressSchema: v.GenericSchema<unknown, Progress> = v.object({
   }),
   achievements: v.array(v.object({ id: v.picklist(ACHIEVEMENT_IDS), unlockedAt: dateTimeSchema })),
   totals: v.record(v.picklist(SESSION_MODES), scoreSchema),
+  reviewScore: scoreSchema,
   activity: v.record(localDateSchema, countSchema),
   dailyResults: v.pipe(v.array(dailyResultSchema), v.maxLength(MAX_DAILY_RESULT_COUNT)),
   timedBests: v.record(v.string(), countSchema),

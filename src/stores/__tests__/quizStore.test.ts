@@ -74,6 +74,33 @@ describe('a missed question', () => {
   });
 });
 
+describe('reviewScore', () => {
+  const DRILL = { mode: 'drill', topics: [{ countryId: 'FRA', skill: 'countryToCapital' }] };
+
+  beforeEach(() => app.playSession(DRILL, [true]));
+
+  test("ignores an item's first answer", () => {
+    expect(app.getProgress().reviewScore).toEqual({ score: 0, total: 0 });
+  });
+
+  test('ignores an answer before the item is due', async () => {
+    await app.playSession(DRILL, [true]);
+    expect(app.getProgress().reviewScore).toEqual({ score: 0, total: 0 });
+  });
+
+  test('counts a passed review', async () => {
+    app.clock.advance({ days: 1 });
+    await app.playSession(DRILL, [true]);
+    expect(app.getProgress().reviewScore).toEqual({ score: 1, total: 1 });
+  });
+
+  test('counts a missed review and its retries as one miss', async () => {
+    app.clock.advance({ days: 1 });
+    await app.playSession(DRILL, [false, false, true]);
+    expect(app.getProgress().reviewScore).toEqual({ score: 0, total: 1 });
+  });
+});
+
 describe('coaching usage', () => {
   test('is unchanged by a session without answers', () => {
     app.getQuiz().startSession(COACHING);

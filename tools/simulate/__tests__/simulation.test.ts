@@ -1,9 +1,10 @@
+import { estimateReviewAccuracy } from '@/src/features/forecast/reviewAccuracy';
 import { createSeededRandom } from '@/src/features/random/random';
 import { CAPITAL_SKILLS } from '@/src/features/review/topics';
 import { createLearner } from '@/test/helpers/builders';
 import { launchStores } from '@/test/helpers/stores';
 
-import { advanceDay, AFRICA_IDS, createNewLearner } from '../learners';
+import { advanceDay, AFRICA_IDS, createNewLearner, WORLD_IDS } from '../learners';
 import { playSession } from '../playSession';
 import { createFixedAccuracyGenerator } from '../responseGenerators';
 import { countActualDays, countForecastDays, createTimeline } from '../simulateForecast';
@@ -65,4 +66,13 @@ test('the forecast is within 15% of a full coaching run at the prior accuracy', 
   );
 
   expect(Math.abs(countForecastDays(initialLearner) / actualDays - 1)).toBeLessThan(0.15);
+});
+
+test('the estimated accuracy is within 0.05 of the true one after 60 days of coaching', () => {
+  const random = createSeededRandom('1');
+  const initialLearner = createNewLearner(WORLD_IDS, CAPITAL_SKILLS);
+  const scenario = { initialLearner, dailyRequests: [{ mode: 'coaching' }] };
+  const getLearner = createTimeline(scenario, createFixedAccuracyGenerator(0.7, random), random);
+
+  expect(estimateReviewAccuracy(getLearner(60).progress.reviewScore)).toBeCloseTo(0.7, 1);
 });

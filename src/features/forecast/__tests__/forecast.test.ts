@@ -10,8 +10,6 @@ import { getForecast } from '../forecast';
 
 const AFRICA_IDS = getAreaCountryIds({ type: 'continent', name: 'Africa' });
 const EUROPE_IDS = getAreaCountryIds({ type: 'continent', name: 'Europe' });
-const PASSED_REVIEWS = { reps: 9, recentResults: [true, true, true, true, true] };
-const MISSED_REVIEWS = { reps: 9, recentResults: [true, false, true, false, true] };
 const COMPLETED_USAGE = { date: formatLocalDate(NOW), coachingUsedToday: 1, remainingCount: 0 };
 
 function forecastAfrica({ plan, ...options } = {}) {
@@ -40,8 +38,8 @@ describe('getForecast without a departure date', () => {
   });
 
   test('estimates more days with a lower review accuracy', () => {
-    const [accurateDays, inaccurateDays] = [PASSED_REVIEWS, MISSED_REVIEWS].map((history) =>
-      estimateDays({ items: createItems(AFRICA_IDS.slice(0, 5), history) }),
+    const [accurateDays, inaccurateDays] = [20, 10].map((score) =>
+      estimateDays({ reviewScore: { score, total: 20 } }),
     );
     expect(inaccurateDays).toBeGreaterThan(accurateDays);
   });
@@ -55,7 +53,7 @@ describe('getForecast without a departure date', () => {
   });
 
   test('ignores the items of locked skills', () => {
-    const items = createItems(AFRICA_IDS, { skill: 'flag', ...MISSED_REVIEWS });
+    const items = createItems(AFRICA_IDS, { skill: 'flag' });
     expect(estimateDays({ items })).toBe(estimateDays());
   });
 
@@ -74,8 +72,8 @@ describe('getForecast without a departure date', () => {
   });
 
   test('gives no date when every review is missed', () => {
-    const items = createItems([...AFRICA_IDS, ...EUROPE_IDS], MISSED_REVIEWS);
-    expect(getForecast(createLearner({ items }))).toEqual({ type: 'outOfRange' });
+    const reviewScore = { score: 0, total: 200 };
+    expect(getForecast(createLearner({ reviewScore }))).toEqual({ type: 'outOfRange' });
   });
 });
 

@@ -41,9 +41,7 @@ describe('without a departure date', () => {
   });
 
   test('a very low accuracy shows no date', async () => {
-    const history = { reps: 9, recentResults: [true, false, true, false, true] };
-    const items = getAreaCountryIds({ type: 'world' }).map((id) => createItem(id, history));
-    await renderApp({ progress: { items } });
+    await renderApp({ progress: { reviewScore: { score: 0, total: 200 } } });
 
     expect(screen.getByText('More than 3 years to finish at this pace')).toBeVisible();
   });
