@@ -1,4 +1,4 @@
-import type { MixUp, ReviewItems } from './review';
+import type { MixUp, ReviewItems, Skill } from './review';
 import type { Session, SessionMode } from './session';
 
 export const ACHIEVEMENT_IDS = [
@@ -54,8 +54,8 @@ export interface Progress {
   achievements: Achievement[];
   /** First attempts per mode. */
   totals: Partial<Record<SessionMode, Score>>;
-  /** Answers to due items with an interval of a day or more. */
-  reviewScore: Score;
+  /** Answers to due items with an interval of a day or more, per skill. */
+  reviewScores: Partial<Record<Skill, Score>>;
   /** Answer count per local date. */
   activity: Record<string, number>;
   dailyResults: DailyResult[];

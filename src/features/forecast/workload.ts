@@ -1,5 +1,6 @@
 import { MAX_OUTSIDE_PLAN_SHARE } from '@/src/features/coaching/coachingTopics';
 import { getTodayUsage, QUESTIONS_PER_MINUTE } from '@/src/features/coaching/coachingUsage';
+import { sumScores } from '@/src/features/progress/scores';
 import { MASTERED_INTERVAL_DAYS } from '@/src/features/review/mastery';
 import type { Learner } from '@/src/types/learner';
 import type { DailyMinutes } from '@/src/types/plan';
@@ -24,10 +25,11 @@ export function getWorkload(learner: Learner, dailyMinutes: DailyMinutes): Workl
   const outsideItems = items.filter((item) => !planIds.has(item.countryId));
   const dailyQuestionCount = countPlanQuestions(dailyMinutes * QUESTIONS_PER_MINUTE, outsideItems);
   const { coachingUsedToday, remainingCount } = getTodayUsage(progress.coachingUsage, now);
+  const reviewScores = unlockedSkills.flatMap((skill) => progress.reviewScores[skill] ?? []);
   return {
     topicCount: planIds.size * unlockedSkills.length,
     scheduledItems: items.filter((item) => planIds.has(item.countryId) && item.intervalDays > 0),
-    accuracy: estimateReviewAccuracy(progress.reviewScore),
+    accuracy: estimateReviewAccuracy(sumScores(reviewScores)),
     todayQuestionCount: coachingUsedToday > 0 ? remainingCount : dailyQuestionCount,
     dailyQuestionCount,
   };

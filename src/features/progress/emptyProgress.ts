@@ -7,7 +7,7 @@ export const EMPTY_PROGRESS: Progress = {
   streak: { currentStreak: 0, bestStreak: 0, lastActiveDate: null },
   achievements: [],
   totals: {},
-  reviewScore: { score: 0, total: 0 },
+  reviewScores: {},
   activity: {},
   dailyResults: [],
   timedBests: {},

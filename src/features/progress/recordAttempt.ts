@@ -25,16 +25,17 @@ export function recordAttempt(progress: Progress, attempt: Attempt, now: Date): 
   // Placement changes review items when its round ends.
   if (session.mode === 'placement') return logged;
 
-  const { items, mixUps, reviewScore } = progress;
+  const { items, mixUps, reviewScores } = progress;
+  const { skill, correct } = answer;
   const item = getOrCreateItem(items, answer, now);
   const isDueReview = item.intervalDays > 0 && isDue(item, now);
   const reviewed: Progress = {
     ...logged,
-    items: upsertItems(items, [applyAnswer(item, answer.correct, now)]),
+    items: upsertItems(items, [applyAnswer(item, correct, now)]),
     mixUps: updateMixUps(mixUps, attempt),
-    reviewScore: isDueReview ? addResult(reviewScore, answer.correct) : reviewScore,
+    reviewScores: isDueReview ? addResult(reviewScores, skill, correct) : reviewScores,
   };
-  return answer.isRetry ? reviewed : countFirstAttempt(reviewed, session, answer.correct);
+  return answer.isRetry ? reviewed : countFirstAttempt(reviewed, session, correct);
 }
 
 function createAnswer(sessionId: string, attempt: Attempt): Answer {
@@ -61,13 +62,18 @@ function countFirstAttempt(progress: Progress, session: Session, correct: boolea
   const { mode, scope } = session;
   return {
     ...progress,
-    totals: { ...totals, [mode]: addResult(totals[mode] ?? { score: 0, total: 0 }, correct) },
+    totals: addResult(totals, mode, correct),
     dailyResults: mode === 'daily' ? addDailyAnswer(dailyResults, scope, correct) : dailyResults,
     coachingUsage:
       mode === 'coaching' ? countCoachingAnswer(coachingUsage, session) : coachingUsage,
   };
 }
 
-function addResult({ score, total }: Score, correct: boolean): Score {
-  return { score: score + Number(correct), total: total + 1 };
+function addResult<Key extends string>(
+  scores: Partial<Record<Key, Score>>,
+  key: Key,
+  correct: boolean,
+): Partial<Record<Key, Score>> {
+  const { score, total } = scores[key] ?? { score: 0, total: 0 };
+  return { ...scores, [key]: { score: score + Number(correct), total: total + 1 } };
 }

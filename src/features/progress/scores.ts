@@ -8,7 +8,11 @@ export function getSessionScore({ mode, answers }: Session): Score {
 }
 
 export function getOverallScore(totals: Progress['totals']): Score {
-  return Object.values(totals).reduce(
+  return sumScores(Object.values(totals));
+}
+
+export function sumScores(scores: Score[]): Score {
+  return scores.reduce(
     (sum, { score, total }) => ({ score: sum.score + score, total: sum.total + total }),
     { score: 0, total: 0 },
   );

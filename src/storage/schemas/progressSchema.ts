@@ -11,6 +11,7 @@ import {
 } from '@/src/features/review/scheduler';
 import { getItemId } from '@/src/features/review/topics';
 import { ACHIEVEMENT_IDS, type Progress } from '@/src/types/progress';
+import { SKILLS } from '@/src/types/review';
 import { SESSION_MODES } from '@/src/types/session';
 
 import {
@@ -85,7 +86,7 @@ export const progressSchema: v.GenericSchema<unknown, Progress> = v.object({
   }),
   achievements: v.array(v.object({ id: v.picklist(ACHIEVEMENT_IDS), unlockedAt: dateTimeSchema })),
   totals: v.record(v.picklist(SESSION_MODES), scoreSchema),
-  reviewScore: scoreSchema,
+  reviewScores: v.record(v.picklist(SKILLS), scoreSchema),
   activity: v.record(localDateSchema, countSchema),
   dailyResults: v.pipe(v.array(dailyResultSchema), v.maxLength(MAX_DAILY_RESULT_COUNT)),
   timedBests: v.record(v.string(), countSchema),

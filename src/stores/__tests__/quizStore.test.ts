@@ -74,30 +74,30 @@ describe('a missed question', () => {
   });
 });
 
-describe('reviewScore', () => {
+describe('reviewScores', () => {
   const DRILL = { mode: 'drill', topics: [{ countryId: 'FRA', skill: 'countryToCapital' }] };
 
-  beforeEach(() => app.playSession(DRILL, [true]));
+  beforeEach(() => app.playSession(DRILL, [false, false, true]));
 
-  test("ignores an item's first answer", () => {
-    expect(app.getProgress().reviewScore).toEqual({ score: 0, total: 0 });
+  test("ignores an item's first answer and its retries", () => {
+    expect(app.getProgress().reviewScores).toEqual({});
   });
 
   test('ignores an answer before the item is due', async () => {
     await app.playSession(DRILL, [true]);
-    expect(app.getProgress().reviewScore).toEqual({ score: 0, total: 0 });
+    expect(app.getProgress().reviewScores).toEqual({});
   });
 
   test('counts a passed review', async () => {
     app.clock.advance({ days: 1 });
     await app.playSession(DRILL, [true]);
-    expect(app.getProgress().reviewScore).toEqual({ score: 1, total: 1 });
+    expect(app.getProgress().reviewScores).toEqual({ countryToCapital: { score: 1, total: 1 } });
   });
 
   test('counts a missed review and its retries as one miss', async () => {
     app.clock.advance({ days: 1 });
     await app.playSession(DRILL, [false, false, true]);
-    expect(app.getProgress().reviewScore).toEqual({ score: 0, total: 1 });
+    expect(app.getProgress().reviewScores).toEqual({ countryToCapital: { score: 0, total: 1 } });
   });
 });
 

@@ -1,4 +1,4 @@
-import { estimateReviewAccuracy } from '@/src/features/forecast/reviewAccuracy';
+import { getWorkload } from '@/src/features/forecast/workload';
 import { createSeededRandom } from '@/src/features/random/random';
 import { CAPITAL_SKILLS } from '@/src/features/review/topics';
 import { createLearner } from '@/test/helpers/builders';
@@ -74,5 +74,5 @@ test('the estimated accuracy is within 0.05 of the true one after 60 days of coa
   const scenario = { initialLearner, dailyRequests: [{ mode: 'coaching' }] };
   const getLearner = createTimeline(scenario, createFixedAccuracyGenerator(0.7, random), random);
 
-  expect(estimateReviewAccuracy(getLearner(60).progress.reviewScore)).toBeCloseTo(0.7, 1);
+  expect(getWorkload(getLearner(60), 10).accuracy).toBeCloseTo(0.7, 1);
 });

@@ -39,7 +39,7 @@ describe('getForecast without a departure date', () => {
 
   test('estimates more days with a lower review accuracy', () => {
     const [accurateDays, inaccurateDays] = [20, 10].map((score) =>
-      estimateDays({ reviewScore: { score, total: 20 } }),
+      estimateDays({ reviewScores: { countryToCapital: { score, total: 20 } } }),
     );
     expect(inaccurateDays).toBeGreaterThan(accurateDays);
   });
@@ -57,6 +57,11 @@ describe('getForecast without a departure date', () => {
     expect(estimateDays({ items })).toBe(estimateDays());
   });
 
+  test('ignores the missed reviews of locked skills', () => {
+    const reviewScores = { flag: { score: 0, total: 100 } };
+    expect(estimateDays({ reviewScores })).toBe(estimateDays());
+  });
+
   test('ends on the due date of the last placed item', () => {
     const [placedId, ...masteredIds] = AFRICA_IDS;
     const items = [
@@ -72,8 +77,8 @@ describe('getForecast without a departure date', () => {
   });
 
   test('gives no date when every review is missed', () => {
-    const reviewScore = { score: 0, total: 200 };
-    expect(getForecast(createLearner({ reviewScore }))).toEqual({ type: 'outOfRange' });
+    const reviewScores = { countryToCapital: { score: 0, total: 200 } };
+    expect(getForecast(createLearner({ reviewScores }))).toEqual({ type: 'outOfRange' });
   });
 });
 

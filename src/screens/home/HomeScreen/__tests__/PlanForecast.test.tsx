@@ -41,7 +41,7 @@ describe('without a departure date', () => {
   });
 
   test('a very low accuracy shows no date', async () => {
-    await renderApp({ progress: { reviewScore: { score: 0, total: 200 } } });
+    await renderApp({ progress: { reviewScores: { countryToCapital: { score: 0, total: 200 } } } });
 
     expect(screen.getByText('More than 3 years to finish at this pace')).toBeVisible();
   });
